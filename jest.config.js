@@ -1,0 +1,37 @@
+/** Packages that ship only ES modules, Flow or TypeScript, and so pass through Babel. */
+const TRANSFORMED = [
+  "react-native",
+  "@react-native",
+  "@react-navigation",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "p-limit",
+  "yocto-queue",
+];
+
+function project(platform, testMatch) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch,
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFiles: ["<rootDir>/test-support/setup.ts"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED.join("|")}))`,
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+// Every test runs as iOS, but for *.android.test; *.phone.test runs as Android too.
+module.exports = {
+  projects: [
+    project("ios", ["**/*.test.ts?(x)", "!**/*.android.test.ts?(x)"]),
+    project("android", ["**/*.(phone|android).test.ts?(x)"]),
+  ],
+};

@@ -1,0 +1,104 @@
+import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from "react-native-paper";
+
+import type { SourceType } from "@/src/data/model";
+
+/** The colours of one source type. `onSolid` is read on `solid`; `accent` on `soft` and on cards. */
+export interface SourceColors {
+  solid: string;
+  onSolid: string;
+  soft: string;
+  accent: string;
+}
+
+export interface AppTheme extends MD3Theme {
+  sources: Record<SourceType, SourceColors>;
+}
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { card: 10, sheet: 18 } as const;
+
+export const size = { target: 48, icon: 24, column: 720 } as const;
+
+export const fontSize = { caption: 14, body: 16, title: 18, reading: 19, headline: 24 } as const;
+
+function flatElevation(surface: string): MD3Theme["colors"]["elevation"] {
+  return {
+    level0: "transparent",
+    level1: surface,
+    level2: surface,
+    level3: surface,
+    level4: surface,
+    level5: surface,
+  };
+}
+
+export const lightTheme: AppTheme = {
+  ...MD3LightTheme,
+  roundness: 2,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: "#1c1c1e",
+    onPrimary: "#ffffff",
+    primaryContainer: "#1c1c1e",
+    onPrimaryContainer: "#ffffff",
+    secondaryContainer: "#dedee1",
+    onSecondaryContainer: "#1c1c1e",
+    background: "#eeeeee",
+    onBackground: "#1c1c1e",
+    surface: "#ffffff",
+    onSurface: "#1c1c1e",
+    surfaceVariant: "#dedee1",
+    onSurfaceVariant: "#555558",
+    outline: "#737377",
+    outlineVariant: "#dedee1",
+    inverseSurface: "#2a2a2d",
+    inverseOnSurface: "#ffffff",
+    inversePrimary: "#f5c65b",
+    backdrop: "rgba(0, 0, 0, 0.45)",
+    elevation: flatElevation("#ffffff"),
+  },
+  sources: {
+    web: { solid: "#4a5fb5", onSolid: "#ffffff", soft: "#dde2f7", accent: "#36478f" },
+    pdf: { solid: "#a8234a", onSolid: "#ffffff", soft: "#f7dce3", accent: "#851636" },
+    txt: { solid: "#1f7548", onSolid: "#ffffff", soft: "#d6eddf", accent: "#145a35" },
+    paste: { solid: "#f0b429", onSolid: "#211800", soft: "#fcecc0", accent: "#754c00" },
+  },
+};
+
+export const darkTheme: AppTheme = {
+  ...MD3DarkTheme,
+  roundness: lightTheme.roundness,
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: "#f2f2f3",
+    onPrimary: "#161617",
+    primaryContainer: "#f2f2f3",
+    onPrimaryContainer: "#161617",
+    secondaryContainer: "#3b3b3f",
+    onSecondaryContainer: "#f2f2f3",
+    background: "#111112",
+    onBackground: "#f2f2f3",
+    surface: "#212124",
+    onSurface: "#f2f2f3",
+    surfaceVariant: "#3b3b3f",
+    onSurfaceVariant: "#b6b6bb",
+    outline: "#8e8e93",
+    outlineVariant: "#3b3b3f",
+    inverseSurface: "#e9e9eb",
+    inverseOnSurface: "#161617",
+    inversePrimary: "#754c00",
+    backdrop: "rgba(0, 0, 0, 0.6)",
+    elevation: flatElevation("#212124"),
+  },
+  sources: {
+    web: { solid: "#3a4a94", onSolid: "#ffffff", soft: "#2c3459", accent: "#b3c0f7" },
+    pdf: { solid: "#851d3b", onSolid: "#ffffff", soft: "#4d2230", accent: "#f7aabf" },
+    txt: { solid: "#1a5c39", onSolid: "#ffffff", soft: "#1e3f2d", accent: "#93d9b0" },
+    paste: { solid: "#75520a", onSolid: "#ffffff", soft: "#463814", accent: "#f5c65b" },
+  },
+};
+
+export function useAppTheme(): AppTheme {
+  return useTheme<AppTheme>();
+}

@@ -1,0 +1,99 @@
+import { z } from "zod";
+
+export const languageSchema = z.enum(["ja", "en"]);
+export type Language = z.infer<typeof languageSchema>;
+
+export const itemLanguageSchema = z.enum(["ja", "en", "mixed"]);
+export type ItemLanguage = z.infer<typeof itemLanguageSchema>;
+
+export const sourceTypeSchema = z.enum(["web", "pdf", "txt", "paste"]);
+export type SourceType = z.infer<typeof sourceTypeSchema>;
+
+export const variantSchema = z.enum(["original", "summary"]);
+export type Variant = z.infer<typeof variantSchema>;
+
+export const itemSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  sourceType: sourceTypeSchema,
+  sourceUrl: z.string().nullable(),
+  fileName: z.string().nullable(),
+  language: itemLanguageSchema,
+  status: z.enum(["pending", "ready", "failed"]),
+  readState: z.enum(["unread", "read"]),
+  queueOrder: z.number(),
+  /** Times are milliseconds since 1970. */
+  createdAt: z.number(),
+  readAt: z.number().nullable(),
+  charCount: z.number(),
+  /** Why a failed item failed, or why a pending one still waits. */
+  errorMessage: z.string().nullable(),
+});
+export type Item = z.infer<typeof itemSchema>;
+
+/** One sentence of an item's original text or of its summary. */
+export interface Sentence {
+  index: number;
+  /** What the Reader shows. */
+  text: string;
+  /** What the voice gets; empty for a sentence that is passed over. */
+  spoken: string;
+  language: Language;
+  startsParagraph: boolean;
+  charStart: number;
+  /** Its span on the timeline (see `text/timeline`). Spans touch: one ends where the next starts. */
+  tickStart: number;
+  tickEnd: number;
+}
+
+/** The size of one variant, stored with it so that nothing has to read it whole. */
+export interface Extent {
+  sentenceCount: number;
+  charCount: number;
+  ticks: number;
+  /** Null when no sentence can be spoken. */
+  lastSpokenIndex: number | null;
+}
+
+/** One variant of one ready item: the thing that plays. */
+export interface Track {
+  item: Item;
+  variant: Variant;
+  extent: Extent;
+}
+
+/** A sentence of a track: where the listener is. */
+export interface Place {
+  track: Track;
+  sentence: Sentence;
+}
+
+export const summaryStateSchema = z.enum(["none", "generating", "ready", "failed", "unsupported"]);
+export type SummaryState = z.infer<typeof summaryStateSchema>;
+
+/** What a Backlog row shows. The ticks are those of the variant that would play. */
+export interface BacklogEntry {
+  item: Item;
+  summaryState: SummaryState;
+  variant: Variant;
+  ticks: number;
+  ticksHeard: number;
+}
+
+export interface Settings {
+  rate: number;
+  voiceJa: string | null;
+  voiceEn: string | null;
+  autoContinue: boolean;
+  autoMarkRead: boolean;
+  defaultVariant: Variant;
+}
+
+export interface Voice {
+  identifier: string;
+  name: string;
+  language: Language;
+  /** The voice's own tag, such as `en-GB`. */
+  locale: string;
+  quality: "default" | "enhanced" | "premium";
+}

@@ -1,0 +1,21 @@
+import { createStore } from "zustand/vanilla";
+
+import { messageOf } from "@/src/data/userError";
+
+/** A toast. It waits here until a screen has shown it, so none is lost while the phone is locked. */
+export interface Notice {
+  message: string;
+  action?: { label: string; run: () => void };
+  /** Called when the notice leaves without its action having run. */
+  onLapse?: () => void;
+}
+
+export const noticeStore = createStore<{ notices: Notice[] }>(() => ({ notices: [] }));
+
+export function notify(notice: Notice): void {
+  noticeStore.setState(({ notices }) => ({ notices: [...notices, notice] }));
+}
+
+export function notifyFailure(error: unknown, fallback: string): void {
+  notify({ message: messageOf(error, fallback) });
+}

@@ -1,0 +1,34 @@
+export interface NowPlaying {
+  itemId: string;
+  title: string;
+  source: string;
+  /** Both at the current speed. */
+  elapsedSeconds: number;
+  totalSeconds: number;
+  playing: boolean;
+}
+
+export type SessionEvent =
+  | { type: "play" | "pause" | "toggle" | "stop" }
+  /** Negative seconds go back. */
+  | { type: "skip"; seconds: number }
+  /** To a share of the whole, 0 to 1. */
+  | { type: "scrub"; fraction: number }
+  /** A call or another app took the audio. After a permanent one nothing resumes. */
+  | { type: "interrupted"; permanent: boolean }
+  /** The system says that playback may resume. */
+  | { type: "interruptionEnded" }
+  /** The system paused us unasked: headphones came out, or (iOS) an interruption is about to be told. */
+  | { type: "silenced" };
+
+/** The lock screen, the control panel, headsets and the system's audio focus. */
+export interface MediaSession {
+  /**
+   * Makes the system show this, starting the session if need be. It is called at every sentence,
+   * and the latest call wins. It resolves once speech may start, or rejects, within a few seconds.
+   */
+  show(nowPlaying: NowPlaying): Promise<void>;
+  /** Removes the controls, and gives up the audio focus and the wake lock. */
+  release(): Promise<void>;
+  listen(onEvent: (event: SessionEvent) => void): void;
+}

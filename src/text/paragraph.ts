@@ -1,0 +1,16 @@
+/** A stretch of shown text that the voice says another way: ruby, or a note mark said as "". */
+export interface Reading {
+  start: number;
+  end: number;
+  spoken: string;
+}
+
+/**
+ * What every source is turned into: a paragraph, heading or list item, free of mark-up, trimmed,
+ * never empty, with its wrapped lines joined. It always ends a sentence.
+ */
+export interface Paragraph {
+  text: string;
+  /** In order, and never overlapping. */
+  readings?: Reading[];
+}
