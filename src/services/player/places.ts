@@ -1,0 +1,9 @@
+import type { Place, Track } from "@/src/data/model";
+
+export function isSameTrack(a: Track | undefined, b: Track | undefined): boolean {
+  return a?.item.id === b?.item.id && a?.variant === b?.variant;
+}
+
+export function isSamePlace(a: Place | null | undefined, b: Place | null | undefined): boolean {
+  return isSameTrack(a?.track, b?.track) && a?.sentence.index === b?.sentence.index;
+}
