@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from "react-native-paper";
 
 import type { SourceType } from "@/src/data/model";
@@ -21,6 +22,19 @@ export const radius = { card: 10, sheet: 18 } as const;
 export const size = { target: 48, icon: 24, column: 720 } as const;
 
 export const fontSize = { caption: 14, body: 16, title: 18, reading: 19, headline: 24 } as const;
+
+export const textStyles = StyleSheet.create({
+  headline: { fontSize: fontSize.headline, fontWeight: "700", lineHeight: 31 },
+  title: { fontSize: fontSize.title, fontWeight: "700", lineHeight: 24 },
+  body: { fontSize: fontSize.body, lineHeight: 23 },
+  caption: { fontSize: fontSize.caption, lineHeight: 20 },
+});
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  /** Keeps content to a readable width on a tablet. */
+  column: { width: "100%", maxWidth: size.column, alignSelf: "center" },
+});
 
 function flatElevation(surface: string): MD3Theme["colors"]["elevation"] {
   return {

@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Button, type ButtonProps } from "react-native-paper";
+
+import { fontSize, size } from "@/src/components/theme";
+
+/** Paper's button at a full-size target, with a label that is not clipped at large text sizes. */
+export function ActionButton(props: ButtonProps): ReactElement {
+  return <Button contentStyle={styles.content} labelStyle={styles.label} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  content: { minHeight: size.target },
+  label: { fontSize: fontSize.body, fontWeight: "700", letterSpacing: 0, flexShrink: 1 },
+});

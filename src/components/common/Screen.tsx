@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Header } from "@/src/components/common/Header";
+import { Toast } from "@/src/components/common/Toast";
+import { layout } from "@/src/components/theme";
+
+interface Props {
+  title: string;
+  onClose?: () => void;
+  /** The height of whatever floats at the foot of the screen. */
+  toastClearance?: number;
+  children: ReactNode;
+}
+
+export function Screen({ title, onClose, toastClearance, children }: Props): ReactElement {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <View style={[layout.fill, { marginLeft: left, marginRight: right }]}>
+      <Header title={title} onClose={onClose} />
+      {children}
+      <Toast clearance={toastClearance} />
+    </View>
+  );
+}

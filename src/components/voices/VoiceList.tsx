@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import { SectionList, StyleSheet } from "react-native";
+import { ActivityIndicator, Text } from "react-native-paper";
+
+import { Caption } from "@/src/components/common/Caption";
+import { Panel } from "@/src/components/common/Panel";
+import { SectionTitle } from "@/src/components/common/SectionTitle";
+import { layout, space, textStyles } from "@/src/components/theme";
+import { VoiceRow } from "@/src/components/voices/VoiceRow";
+import type { Language } from "@/src/data/model";
+import { useSettings } from "@/src/hooks/useSettings";
+import { useVoices } from "@/src/hooks/useVoices";
+import { chooseVoice, chosenVoiceId } from "@/src/services/speech/voiceChoice";
+import { voiceHelp } from "@/src/services/speech/voiceHelp";
+
+const LANGUAGE_NAMES: Record<Language, string> = { ja: "Japanese", en: "English" };
+
+export function VoiceList({ languages }: { languages: Language[] }): ReactElement {
+  const { data: voices } = useVoices();
+  const settings = useSettings();
+  if (!voices) return <ActivityIndicator aria-label="Looking for voices" style={styles.note} />;
+
+  const sections = languages.map((language) => ({
+    key: language,
+    name: LANGUAGE_NAMES[language],
+    data: voices.filter((voice) => voice.language === language),
+    inUse: chooseVoice(voices, language, chosenVoiceId(settings, language)),
+  }));
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={(voice) => voice.identifier}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={16}
+      windowSize={7}
+      contentContainerStyle={[layout.column, styles.content]}
+      ListHeaderComponent={<Caption>{voiceHelp}</Caption>}
+      renderSectionHeader={({ section }) => <SectionTitle>{section.name}</SectionTitle>}
+      renderItem={({ item, index, section }) => (
+        <VoiceRow
+          voice={item}
+          selected={item === section.inUse}
+          first={index === 0}
+          last={index === section.data.length - 1}
+        />
+      )}
+      renderSectionFooter={({ section }) =>
+        section.data.length > 0 ? null : (
+          <Panel style={styles.note}>
+            <Text style={textStyles.body}>No {section.name} voice is installed.</Text>
+          </Panel>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.l, paddingBottom: space.l },
+  note: { padding: space.l },
+});

@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text, TouchableRipple } from "react-native-paper";
+
+import { Caption } from "@/src/components/common/Caption";
+import { IconAction } from "@/src/components/common/IconAction";
+import { layout, radius, size, space, textStyles, useAppTheme } from "@/src/components/theme";
+import type { Voice } from "@/src/data/model";
+import { changeSettings } from "@/src/services/library/settings";
+import { player } from "@/src/services/player";
+
+const QUALITY_LABELS: Record<Voice["quality"], string> = {
+  default: "Default",
+  enhanced: "Enhanced",
+  premium: "Premium",
+};
+
+interface Props {
+  voice: Voice;
+  selected: boolean;
+  first: boolean;
+  last: boolean;
+}
+
+export function VoiceRow({ voice, selected, first, last }: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const detail = `${QUALITY_LABELS[voice.quality]} · ${voice.locale}`;
+  const choice =
+    voice.language === "ja" ? { voiceJa: voice.identifier } : { voiceEn: voice.identifier };
+  return (
+    <View
+      style={[
+        styles.row,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        first ? styles.first : styles.divided,
+        last && styles.last,
+      ]}
+    >
+      <TouchableRipple
+        role="radio"
+        aria-checked={selected}
+        onPress={() => void changeSettings(choice)}
+        style={layout.fill}
+      >
+        <View style={styles.choice}>
+          <Icon
+            source={selected ? "radiobox-marked" : "radiobox-blank"}
+            size={size.icon}
+            color={selected ? colors.primary : colors.outline}
+          />
+          <View style={layout.fill}>
+            <Text style={[textStyles.body, selected && styles.selected]}>{voice.name}</Text>
+            <Caption>{detail}</Caption>
+          </View>
+        </View>
+      </TouchableRipple>
+      <IconAction
+        icon="volume-high"
+        label={`Preview ${voice.name}`}
+        onPress={() => player.previewVoice(voice)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingRight: space.xs, overflow: "hidden" },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  divided: { borderTopWidth: StyleSheet.hairlineWidth },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  choice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.m,
+    paddingVertical: space.m,
+    paddingLeft: space.l,
+  },
+  selected: { fontWeight: "700" },
+});
