@@ -9,6 +9,7 @@ const TRANSFORMED = [
   "@shopify/flash-list",
   "p-limit",
   "yocto-queue",
+  "unpdf",
 ];
 
 function project(platform, testMatch) {
@@ -18,7 +19,10 @@ function project(platform, testMatch) {
     testMatch,
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: ["<rootDir>/test-support/setup.ts"],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    moduleNameMapper: {
+      "^unpdf/pdfjs$": "<rootDir>/node_modules/unpdf/dist/pdfjs.mjs",
+      "^@/(.*)$": "<rootDir>/$1",
+    },
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED.join("|")}))`,

@@ -1,0 +1,57 @@
+import { getResolvedPDFJS } from "unpdf";
+import type { PDFDocumentLoadingTask } from "unpdf/pdfjs";
+
+import japaneseCMaps from "./cmaps/japanese.json";
+
+type Listener = (event: { data: object }) => void;
+
+/**
+ * Joins the two halves of pdf.js on one thread. Its own port clones every message, and on phones
+ * `structuredClone` throws on its arguments and would turn the file into an array of numbers.
+ */
+class SharedMemoryPort {
+  private readonly listeners: Listener[] = [];
+
+  addEventListener(_type: "message", listener: Listener): void {
+    this.listeners.push(listener);
+  }
+
+  postMessage(message: { chunk?: object }): void {
+    // The sender refills a chunk of text as soon as it is sent.
+    const data = { ...message, chunk: { ...message.chunk } };
+    queueMicrotask(() => this.listeners.forEach((listener) => listener({ data })));
+  }
+}
+
+/** Stands where pdf.js would download. It also asks for font outlines, which text does not need. */
+class BundledCMaps {
+  async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+    const base64 = (japaneseCMaps as Record<string, string>)[filename];
+    if (base64 === undefined) throw new Error("Not bundled.");
+    return Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
+  }
+}
+
+/** Set by unpdf's build of pdf.js as it loads. */
+declare const pdfjsWorker: {
+  WorkerMessageHandler: { initializeFromPort(port: SharedMemoryPort): void };
+};
+
+/** The caller destroys the task. The bytes are neither copied nor changed. */
+export async function openDocument(bytes: Uint8Array): Promise<PDFDocumentLoadingTask> {
+  const { getDocument, PDFWorker, VerbosityLevel } = await getResolvedPDFJS();
+  // Warnings quote the file. At this level nothing is logged.
+  const verbosity = VerbosityLevel.ERRORS;
+  const port = new SharedMemoryPort();
+  pdfjsWorker.WorkerMessageHandler.initializeFromPort(port);
+  return getDocument({
+    // A plain view, since pdf.js refuses Node's Buffer.
+    data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength),
+    worker: PDFWorker.create({ port: port as unknown as Worker, verbosity }),
+    verbosity,
+    BinaryDataFactory: BundledCMaps,
+    disableFontFace: true,
+    useSystemFonts: false,
+    useWasm: false,
+  });
+}

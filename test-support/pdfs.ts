@@ -1,0 +1,101 @@
+/** Builders of small invented PDFs. They need only Node, so browser tests can use them too. */
+
+/** A piece of text at `x`, `y` on a page of 600 by 800 points, counted from its top left. */
+export interface PdfText {
+  text: string;
+  x: number;
+  y: number;
+  size?: number;
+  vertical?: boolean;
+}
+
+/** Latin text is set in Courier, whose letters are 0.6 of its size wide. Japanese is square. */
+const FONTS = `/Font <<
+  /Latin << /Type /Font /Subtype /Type1 /BaseFont /Courier /Encoding /WinAnsiEncoding >>
+  /Across ${cidFont("UniJIS-UTF16-H", "Japan1")}
+  /Down ${cidFont("UniJIS-UTF16-V", "Japan1")}
+  /Unmapped ${cidFont("Identity-H", "Identity")} >>`;
+
+function cidFont(encoding: string, ordering: string) {
+  return `<< /Type /Font /Subtype /Type0 /BaseFont /Mincho /Encoding /${encoding}
+    /DescendantFonts [<< /Type /Font /Subtype /CIDFontType0 /BaseFont /Mincho /DW 1000
+      /CIDSystemInfo << /Registry (Adobe) /Ordering (${ordering}) /Supplement 6 >>
+      /FontDescriptor << /Type /FontDescriptor /FontName /Mincho /Flags 4 >> >>] >>`;
+}
+
+const utf16 = (text: string) => Buffer.from(text, "utf16le").swap16().toString("hex");
+
+function draw({ text, x, y, size = 10, vertical = false }: PdfText) {
+  const isLatin = !vertical && /^[ -ÿ]*$/.test(text);
+  const font = isLatin ? "Latin" : vertical ? "Down" : "Across";
+  const codes = isLatin ? Buffer.from(text, "latin1").toString("hex") : utf16(text);
+  return `BT /${font} ${size} Tf ${x} ${800 - y} Td <${codes}> Tj ET`;
+}
+
+function assemble(contents: string[], trailer = "") {
+  const kids = contents.map((_, page) => `${3 + 2 * page} 0 R`).join(" ");
+  const objects = [
+    "<< /Type /Catalog /Pages 2 0 R >>",
+    `<< /Type /Pages /Kids [${kids}] /Count ${contents.length} /MediaBox [0 0 600 800]
+      /Resources << ${FONTS} >> >>`,
+    ...contents.flatMap((content, page) => [
+      `<< /Type /Page /Parent 2 0 R /Contents ${4 + 2 * page} 0 R >>`,
+      `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
+    ]),
+  ];
+  let file = "%PDF-1.4\n";
+  let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
+  objects.forEach((object, index) => {
+    table += `${String(file.length).padStart(10, "0")} 00000 n \n`;
+    file += `${index + 1} 0 obj\n${object}\nendobj\n`;
+  });
+  const end = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R ${trailer} >>`;
+  return Buffer.from(`${file}${table}${end}\nstartxref\n${file.length}\n%%EOF\n`, "latin1");
+}
+
+export function placedPdf(pages: PdfText[][], title?: string) {
+  const info = title === undefined ? "" : `/Info << /Title <feff${utf16(title)}> >>`;
+  return assemble(
+    pages.map((page) => page.map(draw).join("\n")),
+    info,
+  );
+}
+
+/** Lines set one under another. An empty line leaves a gap, and leading spaces indent. */
+export function column(lines: string[], { x = 50, y = 100, size = 10 } = {}): PdfText[] {
+  return lines.map((text, row) => ({ text, x, y: y + row * size * 1.3, size }));
+}
+
+/** Each page is a list of lines: `textPdf([["Tides vary.", "So do winds."]])`. */
+export function textPdf(pages: string[][], title?: string) {
+  return placedPdf(
+    pages.map((lines) => column(lines)),
+    title,
+  );
+}
+
+export function scannedPdf() {
+  return assemble(["q 600 0 0 800 0 0 cm BI /W 2 /H 1 /BPC 8 /CS /G /F /AHx ID 00ff> EI Q"]);
+}
+
+/** Its font says which glyph to draw but not which character that is. */
+export function garbledPdf() {
+  const glyphs = [..."The tide comes in twice a day, and goes out as often."]
+    .map((letter) => (letter.charCodeAt(0) - 29).toString(16).padStart(4, "0"))
+    .join("");
+  return assemble([`BT /Unmapped 10 Tf 20 700 Td <${glyphs}> Tj ET`]);
+}
+
+/** No password fits its check values, the empty one included. */
+export function passwordPdf() {
+  const check = `<${"ab".repeat(32)}>`;
+  return assemble(
+    [draw({ text: "Secret.", x: 50, y: 100 })],
+    `/ID [<01> <01>] /Encrypt << /Filter /Standard /V 1 /R 2 /P -44 /O ${check} /U ${check} >>`,
+  );
+}
+
+/** A download that broke off. */
+export function damagedPdf() {
+  return textPdf([["Tides vary."]]).subarray(0, 120);
+}
