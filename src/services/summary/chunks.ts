@@ -1,0 +1,48 @@
+import type { Language, Sentence } from "@/src/data/model";
+
+import type { Chunk } from "./summarizer";
+
+/** The most text of each language that leaves the model room to answer. */
+export const CHUNK_CHARS: Record<Language, number> = { en: 6000, ja: 1800 };
+
+/** A smaller chunk runs on into another language, so that a quotation does not cost a request. */
+const MIN_FILL = 0.2;
+
+/** How much of a chunk a sentence fills, with the separator before it. */
+function fillOf({ text, language }: Sentence): number {
+  return (text.length + 1) / CHUNK_CHARS[language];
+}
+
+function separatorBefore({ startsParagraph, language }: Sentence): string {
+  if (startsParagraph) return "\n";
+  return language === "en" ? " " : "";
+}
+
+export function joinSentences(sentences: Sentence[]): string {
+  return sentences
+    .map((sentence) => separatorBefore(sentence) + sentence.text)
+    .join("")
+    .trimStart();
+}
+
+export function chunksOf(sentences: Sentence[]): Chunk[] {
+  const chunks: Chunk[] = [];
+  let held: Sentence[] = [];
+  let fill = { en: 0, ja: 0 };
+  const mainLanguage = (): Language => (fill.ja > fill.en ? "ja" : "en");
+  const close = (): void => {
+    chunks.push({ text: joinSentences(held), language: mainLanguage() });
+    held = [];
+    fill = { en: 0, ja: 0 };
+  };
+
+  for (const sentence of sentences) {
+    const filled = fill.en + fill.ja;
+    const changesLanguage = sentence.startsParagraph && sentence.language !== mainLanguage();
+    if (filled + fillOf(sentence) > 1 || (changesLanguage && filled >= MIN_FILL)) close();
+    held.push(sentence);
+    fill[sentence.language] += fillOf(sentence);
+  }
+  if (held.length > 0) close();
+  return chunks;
+}

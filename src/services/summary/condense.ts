@@ -1,0 +1,41 @@
+import type { Sentence } from "@/src/data/model";
+import { TEN_MINUTES } from "@/src/text/timeline";
+
+import { chunksOf } from "./chunks";
+import { fitTenMinutes, ticksOf, wholeSentencesOf } from "./fit";
+import type { Summarizer } from "./summarizer";
+
+/** The longest item takes two rounds, and one more if the model runs far over. */
+const MAX_ROUNDS = 3;
+/** Up to here, leaving out a sentence now and then loses less than another round would. */
+const NEARLY_FITS = TEN_MINUTES * 1.2;
+/** How much of the progress that is left one round stands for. */
+const ROUND_SHARE = 0.9;
+
+/** Ten minutes in this text's own characters: 4,500 Japanese, 9,000 English, or between if mixed. */
+export function targetCharsOf(sentences: Sentence[]): number {
+  const chars = sentences.reduce((sum, { text }) => sum + text.length, 0);
+  return Math.floor((TEN_MINUTES * chars) / ticksOf(sentences));
+}
+
+/** Summarises chunk by chunk, and then the summary itself while that is still too long. */
+export async function condense(
+  original: Sentence[],
+  summarizer: Summarizer,
+  signal: AbortSignal,
+  onProgress: (fraction: number) => void,
+): Promise<Sentence[]> {
+  let sentences = original;
+  for (let round = 0; round < MAX_ROUNDS; round++) {
+    const left = (1 - ROUND_SHARE) ** round;
+    const passages = await summarizer.summarize(
+      chunksOf(sentences),
+      targetCharsOf(sentences),
+      signal,
+      (fraction) => onProgress(1 - left + left * ROUND_SHARE * fraction),
+    );
+    sentences = passages.flatMap(wholeSentencesOf);
+    if (ticksOf(sentences) <= NEARLY_FITS) break;
+  }
+  return fitTenMinutes(sentences);
+}

@@ -1,0 +1,67 @@
+import type { AppleFoundationModels } from "@react-native-ai/apple";
+import { TurboModuleRegistry } from "react-native";
+
+import { isRefusal, requestFor, type ModelRequest } from "./prompt";
+import type { Summarizer } from "./summarizer";
+
+// The package's own entry would bundle the AI SDK and its HTTP client, so only its native half is used.
+type AppleModel = typeof AppleFoundationModels;
+const MODULE_NAME = "NativeAppleLLM";
+
+/** Streams, because only a stream can be cancelled. */
+function ask(
+  { instructions, prompt, maxTokens }: ModelRequest,
+  signal: AbortSignal,
+): Promise<string> {
+  const model = TurboModuleRegistry.getEnforcing<AppleModel>(MODULE_NAME);
+  let streamId: string;
+  let answer = "";
+  let subscriptions: { remove(): void }[] = [];
+
+  return new Promise<string>((resolve, reject) => {
+    const cancel = (): void => {
+      model.cancelStream(streamId);
+      // A cancelled stream may never report again.
+      reject(new Error("Cancelled."));
+    };
+    signal.addEventListener("abort", cancel);
+    // Listen first: a model that has just become unavailable says so from inside generateStream.
+    subscriptions = [
+      { remove: () => signal.removeEventListener("abort", cancel) },
+      model.onStreamUpdate((event) => {
+        // Each update holds the whole answer so far.
+        if (event.streamId === streamId) answer = event.content;
+      }),
+      model.onStreamComplete((event) => {
+        if (event.streamId === streamId) resolve(answer);
+      }),
+      model.onStreamError((event) => {
+        if (event.streamId === streamId) reject(new Error(event.error));
+      }),
+    ];
+    streamId = model.generateStream(
+      [
+        { role: "system", content: instructions },
+        { role: "user", content: prompt },
+      ],
+      { maxTokens },
+    );
+  }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
+}
+
+export const deviceSummarizer: Summarizer = {
+  isSupported: async () => TurboModuleRegistry.get<AppleModel>(MODULE_NAME)?.isAvailable() ?? false,
+
+  async summarize(chunks, targetChars, signal, onProgress) {
+    const share = targetChars / chunks.reduce((sum, chunk) => sum + chunk.text.length, 0);
+    const passages: string[] = [];
+    for (const chunk of chunks) {
+      if (signal.aborted) throw new Error("Cancelled.");
+      const answer = await ask(requestFor(chunk, share), signal);
+      if (isRefusal(answer)) throw new Error("The model declined.");
+      passages.push(answer);
+      onProgress?.(passages.length / chunks.length);
+    }
+    return passages;
+  },
+};

@@ -1,0 +1,7 @@
+import type { Summarizer } from "./summarizer";
+
+/** Browsers have no model, and Android's reports its use to Google. */
+export const deviceSummarizer: Summarizer = {
+  isSupported: async () => false,
+  summarize: () => Promise.reject(new Error("This device has no language model.")),
+};

@@ -1,0 +1,106 @@
+import { createStore } from "zustand/vanilla";
+
+import type { SummaryState, Track } from "@/src/data/model";
+import { announceChange, onItemRemoved } from "@/src/services/library/changes";
+import { notifyFailure } from "@/src/services/notices";
+import { getSummaryState, saveSummary, setSummaryState } from "@/src/storage/summaries";
+import { getTrack, readSentences } from "@/src/storage/tracks";
+import { TEN_MINUTES } from "@/src/text/timeline";
+
+import { condense, targetCharsOf } from "./condense";
+import { deviceSummarizer } from "./deviceSummarizer";
+
+/** From 0 to 1, for each item whose summary is being made. */
+export const summaryProgressStore = createStore<Record<string, number>>(() => ({}));
+
+const jobs = new Map<string, { controller: AbortController; result: Promise<boolean> }>();
+
+export function isSummarySupported(): Promise<boolean> {
+  return deviceSummarizer.isSupported();
+}
+
+/** Storage keeps the order of writes, so a later state always wins. */
+async function recordState(itemId: string, state: SummaryState): Promise<void> {
+  try {
+    await setSummaryState(itemId, state);
+    await announceChange(itemId);
+  } catch (error) {
+    notifyFailure(error, "The summary could not be saved.");
+  }
+}
+
+/** Asks the device anew, and moves a long item that has no summary into or out of `unsupported`. */
+export async function refreshSummaryState(itemId: string): Promise<SummaryState> {
+  const supported = await isSummarySupported();
+  const stored = await getSummaryState(itemId);
+  const isSettled = stored === "ready" || stored === "generating";
+  if (isSettled || supported === (stored !== "unsupported")) return stored;
+  const state = supported ? "none" : "unsupported";
+  await recordState(itemId, state);
+  return state;
+}
+
+function release(itemId: string): void {
+  jobs.delete(itemId);
+  summaryProgressStore.setState(({ [itemId]: _done, ...others }) => others, true);
+}
+
+async function generate(track: Track, signal: AbortSignal): Promise<void> {
+  const itemId = track.item.id;
+  const reset = (): void => void recordState(itemId, "none");
+  signal.addEventListener("abort", reset);
+  await recordState(itemId, "generating");
+
+  const all = await readSentences(track, 0, track.extent.sentenceCount);
+  const original = all.filter(({ spoken }) => spoken !== "");
+  const summary = await condense(original, deviceSummarizer, signal, (fraction) => {
+    if (!signal.aborted) summaryProgressStore.setState({ [itemId]: fraction });
+  });
+  if (signal.aborted) return;
+
+  // One transaction stores it whole. From here a cancel comes too late.
+  signal.removeEventListener("abort", reset);
+  await saveSummary(itemId, targetCharsOf(original), summary);
+  await announceChange(itemId);
+}
+
+async function run(itemId: string, signal: AbortSignal): Promise<boolean> {
+  try {
+    const track = await getTrack(itemId, "original");
+    if (track === null || track.extent.ticks <= TEN_MINUTES) return false;
+    const state = await refreshSummaryState(itemId);
+    if (state === "ready") return true;
+    if (state === "unsupported" || signal.aborted) return false;
+    await generate(track, signal);
+    return true;
+  } catch {
+    // A model's errors can quote the text, so the state is all that is kept of them.
+    if (!signal.aborted) await recordState(itemId, "failed");
+    return false;
+  } finally {
+    if (!signal.aborted) release(itemId);
+  }
+}
+
+/** True once the summary is ready. Never rejects: a failure is the state `failed`. */
+export function createSummary(itemId: string): Promise<boolean> {
+  const running = jobs.get(itemId);
+  if (running) return running.result;
+
+  const controller = new AbortController();
+  const result = new Promise<boolean>((resolve) => {
+    controller.signal.addEventListener("abort", () => resolve(false));
+    void run(itemId, controller.signal).then(resolve);
+  });
+  jobs.set(itemId, { controller, result });
+  summaryProgressStore.setState({ [itemId]: 0 });
+  return result;
+}
+
+/** Takes effect at once, without waiting for the model. */
+export function cancelSummary(itemId: string): void {
+  jobs.get(itemId)?.controller.abort();
+  release(itemId);
+}
+
+onItemRemoved(cancelSummary);

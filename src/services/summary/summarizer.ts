@@ -1,0 +1,22 @@
+import type { Language } from "@/src/data/model";
+
+/** Whole sentences, few enough to fit the model's window together with their summary. */
+export interface Chunk {
+  text: string;
+  language: Language;
+}
+
+export interface Summarizer {
+  /** The answer changes, as the model downloads or is switched off. */
+  isSupported(): Promise<boolean>;
+  /**
+   * Passages that tell the chunks in order, in about `targetChars` characters together. A model
+   * may write more, or break off. Rejects on a failure, a refusal or an abort.
+   */
+  summarize(
+    chunks: Chunk[],
+    targetChars: number,
+    signal: AbortSignal,
+    onProgress?: (fraction: number) => void,
+  ): Promise<string[]>;
+}
