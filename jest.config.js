@@ -8,6 +8,7 @@ const TRANSFORMED = [
   "standard-navigation",
   "@shopify/flash-list",
   "p-limit",
+  "p-timeout",
   "yocto-queue",
   "unpdf",
 ];
