@@ -1,0 +1,65 @@
+// Shows what the app would make of files, one JSON line each: npm run -s inspect -- FILE...
+import { readFileSync, statSync } from "node:fs";
+import path from "node:path";
+
+import type { Item, ItemLanguage, Sentence } from "@/src/data/model";
+import { messageOf } from "@/src/data/userError";
+import {
+  kindOfFile,
+  rawDocument,
+  refuseIfTooLarge,
+  titleOfFile,
+} from "@/src/services/intake/rawDocument";
+import { readDocument } from "@/src/services/intake/readDocument";
+import { sentencesOf } from "@/src/text/sentences";
+import { Tally } from "@/src/text/tally";
+
+interface Report extends Pick<Item, "status" | "errorMessage" | "title"> {
+  file: string;
+  language: ItemLanguage | null;
+  sentences: Pick<Sentence, "text" | "spoken" | "language">[];
+}
+
+async function inspect(file: string): Promise<Report> {
+  // npm runs scripts in the project's root, and tells where it was called in INIT_CWD.
+  const location = path.resolve(process.env.INIT_CWD ?? "", file);
+  const name = path.basename(file);
+  try {
+    const kind = kindOfFile(name);
+    refuseIfTooLarge(kind, statSync(location).size);
+    const bytes = new Uint8Array(readFileSync(location));
+    const { title, paragraphs } = await readDocument(rawDocument(kind, bytes));
+    const tally = new Tally();
+    const sentences = Array.from(sentencesOf(paragraphs), (sentence) => {
+      tally.add(sentence);
+      return { text: sentence.text, spoken: sentence.spoken, language: sentence.language };
+    });
+    return {
+      file,
+      status: "ready",
+      errorMessage: null,
+      title: title ?? titleOfFile(name),
+      language: tally.language,
+      sentences,
+    };
+  } catch (error) {
+    return {
+      file,
+      status: "failed",
+      errorMessage: messageOf(error, `This file could not be read. ${String(error)}`),
+      title: titleOfFile(name),
+      language: null,
+      sentences: [],
+    };
+  }
+}
+
+async function main(files: string[]): Promise<void> {
+  if (files.length === 0) {
+    console.error("Usage: npm run -s inspect -- FILE...");
+    process.exitCode = 2;
+  }
+  for (const file of files) console.log(JSON.stringify(await inspect(file)));
+}
+
+void main(process.argv.slice(2));

@@ -1,0 +1,59 @@
+import { randomUUID } from "expo-crypto";
+import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
+
+import type { Item } from "@/src/data/model";
+import { UserError } from "@/src/data/userError";
+import { addDocument } from "@/src/services/intake/addDocument";
+import type { PdfOptions } from "@/src/services/intake/pdf/readPdf";
+import { pickedFile } from "@/src/services/intake/pickedFile";
+import {
+  kindOfFile,
+  type RawDocument,
+  rawDocument,
+  refuseIfTooLarge,
+  titleOfFile,
+} from "@/src/services/intake/rawDocument";
+import { readDocument } from "@/src/services/intake/readDocument";
+import { announceChange } from "@/src/services/library/changes";
+import { saveUnreadyItem } from "@/src/storage/items";
+
+/** Null if the listener cancels. A scan becomes a failed item; other bad files only throw. */
+export async function pickAndAddFile(options: PdfOptions = {}): Promise<Item | null> {
+  const { assets } = await getDocumentAsync({
+    type: ["text/plain", "application/pdf"],
+    copyToCacheDirectory: false,
+    base64: false,
+  });
+  const asset = assets?.[0];
+  if (asset === undefined) return null;
+  const document = await takeBytes(asset);
+  const source = {
+    id: randomUUID(),
+    title: titleOfFile(asset.name),
+    sourceType: document.kind,
+    sourceUrl: null,
+    fileName: asset.name,
+  };
+  try {
+    const { title, paragraphs } = await readDocument(document, options);
+    if (options.signal?.aborted) return null;
+    return await addDocument({ ...source, title: title ?? source.title }, paragraphs);
+  } catch (error) {
+    if (options.signal?.aborted) return null;
+    if (!(error instanceof UserError && error.message === "This PDF has no selectable text."))
+      throw error;
+    const item = await saveUnreadyItem(source, "failed", error.message);
+    await announceChange(item.id);
+    return item;
+  }
+}
+
+async function takeBytes(asset: DocumentPickerAsset): Promise<RawDocument> {
+  try {
+    const kind = kindOfFile(asset.name, asset.mimeType);
+    refuseIfTooLarge(kind, asset.size ?? 0);
+    return rawDocument(kind, await pickedFile.read(asset));
+  } finally {
+    pickedFile.release(asset);
+  }
+}

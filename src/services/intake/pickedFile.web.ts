@@ -1,0 +1,6 @@
+import type { PickedFile } from "./pickedFile";
+
+export const pickedFile: PickedFile = {
+  read: async ({ file }) => new Uint8Array(await file!.arrayBuffer()),
+  release: (asset) => URL.revokeObjectURL(asset.uri),
+};

@@ -1,0 +1,16 @@
+export interface RequestRules {
+  /** Whether an http address is tried as https. */
+  httpsOnly: boolean;
+  headers: Record<string, string>;
+  /** All that is known when a request fails on a device that is online. */
+  noConnectionMessage: string;
+}
+
+export const requestRules: RequestRules = {
+  // Release builds block plain http.
+  httpsOnly: true,
+  // Expo's fetch ignores the `cache` option. Android's client obeys this header instead, and
+  // patches/expo+*.patch turns the cache off on iOS.
+  headers: { "Cache-Control": "no-store" },
+  noConnectionMessage: "The site could not be reached over a secure (https) connection.",
+};
