@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const { withShareExtension } = require("expo-share-extension/metro");
 
 const config = getDefaultConfig(__dirname);
 
@@ -13,4 +14,5 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
-module.exports = config;
+// In development, this serves index.share.js to the iOS share sheet.
+module.exports = withShareExtension(config);

@@ -1,0 +1,122 @@
+import { AndroidConfig, XML } from "expo/config-plugins";
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+
+import { autolinking, ROOT } from "./expo";
+
+/** None of these asks the listener for anything. */
+const ALLOWED_PERMISSIONS = [
+  "ACCESS_NETWORK_STATE", // Retries pending links when a connection returns.
+  "FOREGROUND_SERVICE",
+  "FOREGROUND_SERVICE_MEDIA_PLAYBACK",
+  "INTERNET", // Fetches a saved page.
+  "VIBRATE",
+  "WAKE_LOCK",
+].map((name) => `android.permission.${name}`);
+
+interface ExpoModules {
+  modules: { packageName: string; projects: { name: string; sourceDir: string }[] }[];
+  configuration?: { buildFromSource?: string[] };
+}
+interface ReactNativeModules {
+  dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
+}
+type Manifest = AndroidConfig.Manifest.AndroidManifest["manifest"];
+
+async function readManifests(sourceDirs: string[]): Promise<Manifest[]> {
+  const files = sourceDirs.map((dir) => path.join(dir, "src/main/AndroidManifest.xml"));
+  // A library with nothing to declare may have no manifest.
+  const read = files.filter(existsSync).map((file) => XML.readXMLAsync({ path: file }));
+  return (await Promise.all(read)).map(({ manifest }) => manifest as Manifest);
+}
+
+function actionsOf(filters: { action?: { $: { "android:name": string } }[] }[] = []): string[] {
+  return filters.flatMap(({ action = [] }) => action.map(({ $ }) => $["android:name"]));
+}
+
+export async function checkAndroid(project: string): Promise<void> {
+  const expo = autolinking<ExpoModules>("resolve", "--platform", "android");
+  const reactNative = autolinking<ReactNativeModules>("react-native-config", "-p", "android");
+  const appDir = path.join(project, "android/app");
+  const manifests = await readManifests([
+    appDir,
+    path.join(ROOT, "node_modules/react-native/ReactAndroid"),
+    ...expo.modules.flatMap(({ projects }) => projects.map(({ sourceDir }) => sourceDir)),
+    ...Object.values(reactNative.dependencies).map(({ platforms }) => platforms.android.sourceDir),
+  ]);
+  const applications = manifests.flatMap(({ application = [] }) => application);
+  const [app] = applications;
+  assert.ok(app);
+
+  test("the app and its libraries ask for exactly the allowed permissions", () => {
+    const declared = manifests.flatMap((manifest) => [
+      ...(manifest["uses-permission"] ?? []),
+      ...(manifest["uses-permission-sdk-23"] ?? []),
+    ]);
+    const asked = new Set(declared.map(({ $ }) => $["android:name"]));
+    for (const { $ } of declared) if ($["tools:node"] === "remove") asked.delete($["android:name"]);
+    assert.deepEqual([...asked].sort(), ALLOWED_PERMISSIONS);
+  });
+
+  test("the only service is the media session, in the foreground", () => {
+    const services = applications.flatMap(({ service = [] }) => service);
+    assert.deepEqual(
+      services.map(({ $ }) => [$["android:name"], $["android:foregroundServiceType"]]),
+      [["com.doublesymmetry.trackplayer.service.MusicService", "mediaPlayback"]],
+    );
+  });
+
+  test("the app may see the speech engines", () => {
+    const intents = manifests.flatMap(({ queries = [] }) => queries.flatMap((q) => q.intent ?? []));
+    assert.ok(actionsOf(intents).includes("android.intent.action.TTS_SERVICE"));
+  });
+
+  test("nothing is backed up or transferred to another phone", async () => {
+    assert.equal(app.$["android:allowBackup"], "false");
+    assert.equal(app.$["android:dataExtractionRules"], "@xml/data_extraction_rules");
+    const rulesFile = path.join(appDir, "src/main/res/xml/data_extraction_rules.xml");
+    const domains = ["root", "file", "database", "sharedpref", "external"];
+    const nothing = [{ exclude: domains.map((domain) => ({ $: { domain, path: "." } })) }];
+    assert.equal(
+      JSON.stringify((await XML.readXMLAsync({ path: rulesFile }))["data-extraction-rules"]),
+      JSON.stringify({ "cloud-backup": nothing, "device-transfer": nothing }),
+    );
+  });
+
+  test("there are no over-the-air updates and no plain HTTP", () => {
+    assert.ok(!expo.modules.some(({ packageName }) => packageName === "expo-updates"));
+    assert.ok(applications.every(({ $ }) => $?.["android:usesCleartextTraffic"] !== "true"));
+  });
+
+  test("a share goes to an activity outside the app's task", () => {
+    const targets = applications
+      .flatMap(({ activity = [] }) => activity)
+      .filter((activity) =>
+        actionsOf(activity["intent-filter"]).includes("android.intent.action.SEND"),
+      );
+    assert.deepEqual(
+      targets.map(({ $ }) => [$["android:name"], $["android:exported"], $["android:taskAffinity"]]),
+      [["expo.modules.shareactivity.ShareActivity", "true", ""]],
+    );
+  });
+
+  test("each Kotlin patch is applied, and its package builds from source", () => {
+    const patches = readdirSync(path.join(ROOT, "patches")).filter((file) =>
+      /^\+\+\+ .*\.kt$/m.test(readFileSync(path.join(ROOT, "patches", file), "utf8")),
+    );
+    const packages = patches.map((file) => file.replace(/\+[^+]*$/, ""));
+    assert.deepEqual(packages, ["expo-speech", "react-native-track-player"]);
+    for (const file of patches) {
+      execFileSync("git", ["apply", "--reverse", "--check", `patches/${file}`], { cwd: ROOT });
+    }
+    // Expo's packages come compiled unless they are listed. Gradle always compiles the other kind.
+    const fromSource = [
+      ...(expo.configuration?.buildFromSource ?? []),
+      ...Object.keys(reactNative.dependencies),
+    ];
+    for (const name of packages) assert.ok(fromSource.includes(name), name);
+  });
+}

@@ -1,0 +1,18 @@
+/** Generates both native projects in a temporary copy, and checks their settings. Needs no SDK. */
+import { cpSync, symlinkSync } from "node:fs";
+import path from "node:path";
+import { describe } from "node:test";
+
+import { checkAndroid } from "./android";
+import { ROOT, runExpo, temporaryFolder } from "./expo";
+import { checkIos } from "./ios";
+
+const project = temporaryFolder();
+for (const input of ["package.json", "app.json", "app.config.ts", "assets", "modules", "plugins"]) {
+  cpSync(path.join(ROOT, input), path.join(project, input), { recursive: true });
+}
+symlinkSync(path.join(ROOT, "node_modules"), path.join(project, "node_modules"));
+runExpo(["prebuild", "--no-install"], project);
+
+describe("Android", () => checkAndroid(project));
+describe("iOS", () => checkIos(project));

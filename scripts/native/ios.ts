@@ -1,0 +1,120 @@
+import plist from "@expo/plist";
+import { getConfig } from "expo/config";
+import { IOSConfig } from "expo/config-plugins";
+import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+
+import { autolinking } from "./expo";
+
+/** A new Expo module goes either here or among those that withShareSheet.ts leaves out. */
+const SHEET_MODULES = [
+  "@expo/log-box",
+  "backup-exclusion",
+  "expo",
+  "expo-asset",
+  "expo-constants",
+  "expo-crypto",
+  "expo-file-system",
+  "expo-modules-core",
+  "expo-modules-jsi",
+  "expo-share-extension",
+];
+
+function linkedModules(...args: string[]): string[] {
+  type Answer = { modules: { packageName: string }[] };
+  const { modules } = autolinking<Answer>("resolve", "--platform", "apple", ...args);
+  return modules.map(({ packageName }) => packageName).sort();
+}
+
+export function checkIos(project: string): void {
+  const { ios } = getConfig(project).exp;
+  const app = IOSConfig.XcodeUtils.getProjectName(project);
+  const sheet = `${app}ShareExtension`;
+  const xcode = IOSConfig.XcodeUtils.getPbxproj(project);
+  const read = (file: string): string => readFileSync(path.join(project, "ios", file), "utf8");
+  const readPlist = (file: string): Record<string, unknown> =>
+    JSON.parse(JSON.stringify(plist.parse(read(file))));
+
+  /** Its value in the Debug and the Release build. */
+  function buildSetting(targetName: string, key: string): string[] {
+    return ["Debug", "Release"].map((buildConfiguration) => {
+      const found = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(xcode, {
+        targetName,
+        buildConfiguration,
+      });
+      return IOSConfig.XcodeUtils.unquote(String(found?.buildSettings[key]));
+    });
+  }
+
+  test("audio is the only background mode, and no permission is asked for", () => {
+    const info = readPlist(`${app}/Info.plist`);
+    assert.deepEqual(info.UIBackgroundModes, ["audio"]);
+    assert.doesNotMatch(Object.keys(info).join(), /UsageDescription|FileSharing/);
+  });
+
+  test("the database, the inbox and the flags are kept out of backups", () => {
+    assert.ok(linkedModules().includes("backup-exclusion"));
+    assert.equal(readPlist(`${app}/Info.plist`).RCTAsyncStorageExcludeFromBackup, true);
+    // The module names the folders itself, so it has to follow those who write to them.
+    const exclusion = read("../modules/backup-exclusion/ios/BackupExclusionModule.swift");
+    assert.match(exclusion, /documents\.appendingPathComponent\("SQLite"\)/);
+    assert.match(
+      read("../node_modules/expo-sqlite/ios/SQLiteModule.swift"),
+      /documentDirectory\?\.appendingPathComponent\("SQLite"\)/,
+    );
+  });
+
+  test("there are no over-the-air updates", () => {
+    assert.ok(!linkedModules().includes("expo-updates"));
+  });
+
+  test("the app embeds the share sheet, and both need iOS 16.4", async () => {
+    const { dependencies } = await IOSConfig.Target.findApplicationTargetWithDependenciesAsync(
+      project,
+      app,
+    );
+    assert.deepEqual(
+      dependencies?.map(({ name, type }) => [name, type]),
+      [[sheet, IOSConfig.Target.TargetType.EXTENSION]],
+    );
+    const sheetId = `${ios?.bundleIdentifier}.ShareExtension`;
+    assert.deepEqual(buildSetting(sheet, "PRODUCT_BUNDLE_IDENTIFIER"), [sheetId, sheetId]);
+    for (const target of [app, sheet]) {
+      assert.deepEqual(buildSetting(target, "IPHONEOS_DEPLOYMENT_TARGET"), ["16.4", "16.4"]);
+    }
+  });
+
+  // A stricter file protection class would stop progress from being saved while locked.
+  test("the App Group is the one entitlement of both targets", () => {
+    for (const target of [app, sheet]) {
+      for (const file of buildSetting(target, "CODE_SIGN_ENTITLEMENTS")) {
+        assert.deepEqual(readPlist(file), {
+          "com.apple.security.application-groups": [ios?.infoPlist?.AppGroup],
+        });
+      }
+    }
+  });
+
+  test("the share sheet takes a link, a page from Safari or text", () => {
+    assert.deepEqual(readPlist(`${sheet}/Info.plist`).NSExtension, {
+      NSExtensionPointIdentifier: "com.apple.share-services",
+      NSExtensionPrincipalClass: "$(PRODUCT_MODULE_NAME).ShareExtensionViewController",
+      NSExtensionAttributes: {
+        NSExtensionJavaScriptPreprocessingFile: "safariPage",
+        NSExtensionActivationRule: {
+          NSExtensionActivationSupportsText: true,
+          NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+        },
+      },
+    });
+    assert.match(read(`${sheet}/safariPage.js`), /var ExtensionPreprocessingJS/);
+  });
+
+  test("the share sheet links only the Expo modules that it needs", () => {
+    const [, leftOut = "[]"] = /^ {2}exclude = (\[.*\])$/m.exec(read("Podfile")) ?? [];
+    assert.deepEqual(linkedModules("--exclude", ...JSON.parse(leftOut)), SHEET_MODULES);
+  });
+}
