@@ -1,0 +1,62 @@
+import type { Voice as InstalledVoice, WebVoice } from "expo-speech";
+
+import type { Voice } from "@/src/data/model";
+
+const LANGUAGE_TAG = /^(ja|en)(?:[-_]|$)/i;
+/** Apple's joke voices, whose names iOS translates, and eSpeak's hundred filters over each voice. */
+const NOVELTY =
+  /(?:^|\.)(?:Albert|Bad ?News|Bahh|Bells|Boing|Bubbles|Cellos|Deranged|Good ?News|Hysterical|Jester|Organ|Princess|Superstar|Trinoids|Whisper|Wobble|Zarvox)$|\+.* espeak/;
+/** Apple's oldest and smallest voices: of use to some, but never the best at hand. */
+const DATED =
+  /(?:^|\.)(?:Eddy|Flo|Fred|Grandma|Grandpa|Junior|Kathy|Ralph|Reed|Rocko|Sandy|Shelley|super-compact)\b/;
+/** Android names a voice by its identifier, such as `en-us-x-iol-local` or `en-US-language`. */
+const ANDROID_NAME = /^(?:ja|en)-[a-z]{2}-(?:x-)?(.+?)(?:-local)?$/i;
+const QUALITY_ORDER: Voice["quality"][] = ["premium", "enhanced", "default"];
+
+function isOnDevice(voice: InstalledVoice | WebVoice): boolean {
+  return "localService" in voice ? voice.localService : !voice.identifier.endsWith("-network");
+}
+
+/** iOS calls its premium voices "Default", and browsers call all voices that. */
+function qualityOf({ identifier, quality }: InstalledVoice): Voice["quality"] {
+  if (/[.(]premium[.)]/i.test(identifier)) return "premium";
+  return /[.(]enhanced[.)]/i.test(identifier) || quality === "Enhanced" ? "enhanced" : "default";
+}
+
+function readableName(name: string): string {
+  const code = ANDROID_NAME.exec(name)?.[1];
+  if (code === undefined) return name.replace(/ \((?:Enhanced|Premium)\)$| espeak-ng$/, "");
+  if (code === "language" || code === "default") return "Standard";
+  return `Voice ${code.replace(/[#_-]/g, " ").toUpperCase()}`;
+}
+
+function bestFirst(voices: Voice[]): Voice[] {
+  const accents = [Intl.DateTimeFormat().resolvedOptions().locale.toLowerCase(), "en-us"];
+  const accentRank = ({ locale }: Voice): number =>
+    [...accents, locale.toLowerCase()].indexOf(locale.toLowerCase());
+  return voices.sort(
+    (a, b) =>
+      QUALITY_ORDER.indexOf(a.quality) - QUALITY_ORDER.indexOf(b.quality) ||
+      Number(DATED.test(a.identifier)) - Number(DATED.test(b.identifier)) ||
+      accentRank(a) - accentRank(b) ||
+      a.identifier.localeCompare(b.identifier),
+  );
+}
+
+/** Of all that a device lists, the Japanese and English voices that keep the text on it. */
+export function offeredVoices(installed: (InstalledVoice | WebVoice)[]): Voice[] {
+  const offered = new Map<string, Voice>();
+  for (const voice of installed) {
+    const { identifier, name, language: tag } = voice;
+    if (!LANGUAGE_TAG.test(tag) || !isOnDevice(voice) || NOVELTY.test(identifier)) continue;
+    // Keyed, since Safari lists some voices twice.
+    offered.set(identifier, {
+      identifier,
+      name: readableName(name),
+      language: /^ja/i.test(tag) ? "ja" : "en",
+      locale: tag.replace(/_/g, "-"),
+      quality: qualityOf(voice),
+    });
+  }
+  return bestFirst([...offered.values()]);
+}
