@@ -20,6 +20,7 @@ function project(platform, testMatch) {
     testMatch,
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: ["<rootDir>/test-support/setup.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test-support/sqlite/jestSetup.ts"],
     moduleNameMapper: {
       "^unpdf/pdfjs$": "<rootDir>/node_modules/unpdf/dist/pdfjs.mjs",
       "^@/(.*)$": "<rootDir>/$1",

@@ -1,0 +1,43 @@
+import { queryClient, queryKeys } from "@/src/data/queryClient";
+import { announceRemoval } from "@/src/services/library/changes";
+import { edit } from "@/src/services/library/edit";
+import { notify } from "@/src/services/notices";
+import { eraseItems, hideItem, listReadIds, restoreItem } from "@/src/storage/deletion";
+
+/** The item can be restored while its notice shows, and is erased when that lapses. */
+export function deleteItem(itemId: string): Promise<void> {
+  announceRemoval(itemId);
+  return edit(async () => {
+    if (!(await hideItem(itemId))) return;
+    notify({
+      message: "Item deleted",
+      action: { label: "Undo", run: () => edit(() => restore(itemId), itemId) },
+      onLapse: () => edit(() => erase([itemId])),
+    });
+  }, itemId);
+}
+
+/** Erases at once, with no Undo. */
+export function deleteReadItems(): Promise<void> {
+  return edit(async () => {
+    const itemIds = await listReadIds();
+    itemIds.forEach(announceRemoval);
+    await erase(itemIds);
+  });
+}
+
+async function restore(itemId: string): Promise<void> {
+  await restoreItem(itemId);
+  // A page that was read while the item was hidden came back empty.
+  await queryClient.invalidateQueries({ queryKey: queryKeys.sentences(itemId) });
+}
+
+async function erase(itemIds: string[]): Promise<void> {
+  await eraseItems(itemIds);
+  for (const itemId of itemIds) {
+    queryClient.removeQueries({ queryKey: queryKeys.item(itemId) });
+    queryClient.removeQueries({ queryKey: queryKeys.sentences(itemId) });
+  }
+  // Lists that are off screen are not read again, and would keep the titles.
+  queryClient.removeQueries({ queryKey: queryKeys.backlog, type: "inactive" });
+}

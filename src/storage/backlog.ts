@@ -1,0 +1,84 @@
+import { type BacklogEntry, itemSchema, type SummaryState, type Variant } from "@/src/data/model";
+import type { Connection } from "@/src/storage/connection";
+import { read } from "@/src/storage/database";
+
+export type BacklogFilter = "unread" | "read" | "all";
+
+interface EntryRow {
+  summaryState: SummaryState;
+  /** The variant that would play: that of the saved place, else the default view if it exists. */
+  variant: Variant;
+  sentenceIndex: number;
+  ticksHeard: number;
+  ticks: number;
+  summaryTicks: number;
+}
+
+const SELECT_ENTRIES = `
+  SELECT liveItem.*,
+    coalesce(summary.state, 'none') AS summaryState,
+    coalesce(summary.ticks, 0) AS summaryTicks,
+    coalesce(
+      progress.variant,
+      (SELECT defaultVariant FROM settings WHERE id = 1 AND summary.state = 'ready'),
+      'original'
+    ) AS variant,
+    coalesce(progress.sentenceIndex, 0) AS sentenceIndex,
+    coalesce(progress.tick, 0) AS ticksHeard
+  FROM liveItem
+  LEFT JOIN summary ON summary.itemId = liveItem.id
+  LEFT JOIN progress ON progress.itemId = liveItem.id`;
+
+/** The first `limit` entries in queue order. */
+export function listBacklog(filter: BacklogFilter, limit: number): Promise<BacklogEntry[]> {
+  const where = filter === "all" ? "" : "WHERE readState = :filter";
+  return read(async (db) => {
+    const rows = await db.all<EntryRow>(
+      `${SELECT_ENTRIES} ${where} ORDER BY queueOrder LIMIT :limit`,
+      { filter, limit },
+    );
+    return rows.map(toEntry);
+  });
+}
+
+export function getBacklogEntry(itemId: string): Promise<BacklogEntry | null> {
+  return read(async (db) => {
+    const row = await selectEntry(db, itemId);
+    return row && toEntry(row);
+  });
+}
+
+export function countBacklog(): Promise<Record<BacklogFilter, number>> {
+  return read(async (db) => {
+    const rows = await db.all<{ readState: "unread" | "read"; count: number }>(
+      "SELECT readState, count(*) AS count FROM liveItem GROUP BY readState",
+    );
+    const counts = { unread: 0, read: 0 };
+    for (const { readState, count } of rows) counts[readState] = count;
+    return { ...counts, all: counts.unread + counts.read };
+  });
+}
+
+/** Never wraps. Starts from the top after null, or after an item that has been erased. */
+export function nextUnreadId(afterItemId: string | null): Promise<string | null> {
+  return read(async (db) => {
+    const next = await db.first<{ id: string }>(
+      `SELECT id FROM liveItem
+      WHERE status = 'ready' AND readState = 'unread'
+        AND queueOrder > coalesce((SELECT queueOrder FROM item WHERE id = :afterItemId), -1e308)
+      ORDER BY queueOrder LIMIT 1`,
+      { afterItemId },
+    );
+    return next?.id ?? null;
+  });
+}
+
+export function selectEntry(db: Connection, itemId: string): Promise<EntryRow | null> {
+  return db.first<EntryRow>(`${SELECT_ENTRIES} WHERE liveItem.id = :itemId`, { itemId });
+}
+
+function toEntry(row: EntryRow): BacklogEntry {
+  const { summaryState, variant, ticksHeard } = row;
+  const ticks = variant === "summary" ? row.summaryTicks : row.ticks;
+  return { item: itemSchema.parse(row), summaryState, variant, ticks, ticksHeard };
+}

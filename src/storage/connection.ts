@@ -1,0 +1,77 @@
+import type { SQLiteDatabase, SQLiteExecuteAsyncResult, SQLiteStatement } from "expo-sqlite";
+
+/** Values for a statement's `:name` parameters. */
+export type Params = Record<string, string | number | boolean | null>;
+
+/**
+ * A NUL ends the text on iOS and the web, and half a surrogate pair has no UTF-8. Each becomes one
+ * replacement character, so that offsets still hold.
+ */
+export function storable(text: string): string {
+  // No `u` flag: Babel rewrites such a pattern into one that takes the character before it too.
+  return text.replace(
+    /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g,
+    (_, pair?: string) => pair ?? "\ufffd",
+  );
+}
+
+/**
+ * Statements are prepared once and kept. expo-sqlite's own shorthands prepare and finalize at each
+ * call, which triples a write's trips to the native side and, on the web, hides why it failed.
+ */
+export class Connection {
+  private readonly database: SQLiteDatabase;
+  private readonly statements = new Map<string, SQLiteStatement>();
+
+  constructor(database: SQLiteDatabase) {
+    this.database = database;
+  }
+
+  /** Runs fixed SQL, which may hold several statements. */
+  exec(sql: string): Promise<void> {
+    return this.database.execAsync(sql);
+  }
+
+  /** Resolves to the number of rows changed. */
+  async run(sql: string, params?: Params): Promise<number> {
+    return (await this.execute(sql, params)).changes;
+  }
+
+  async all<Row>(sql: string, params?: Params): Promise<Row[]> {
+    return (await this.execute<Row>(sql, params)).getAllAsync();
+  }
+
+  /** Reads to the end, since a half-read statement would hold its transaction open. */
+  async first<Row>(sql: string, params?: Params): Promise<Row | null> {
+    return (await this.all<Row>(sql, params))[0] ?? null;
+  }
+
+  async transaction<Result>(task: () => Promise<Result>): Promise<Result> {
+    await this.exec("BEGIN");
+    try {
+      const result = await task();
+      await this.exec("COMMIT");
+      return result;
+    } catch (error) {
+      // SQLite may have rolled back by itself, and a failed ROLLBACK would hide the reason.
+      if (await this.database.isInTransactionAsync()) await this.exec("ROLLBACK");
+      throw error;
+    }
+  }
+
+  close(): Promise<void> {
+    return this.database.closeAsync();
+  }
+
+  private async execute<Row>(
+    sql: string,
+    params: Params = {},
+  ): Promise<SQLiteExecuteAsyncResult<Row>> {
+    const statement = this.statements.get(sql) ?? (await this.database.prepareAsync(sql));
+    this.statements.set(sql, statement);
+    const bound = Object.entries(params).map(
+      ([name, value]) => [`:${name}`, typeof value === "string" ? storable(value) : value] as const,
+    );
+    return statement.executeAsync<Row>(Object.fromEntries(bound));
+  }
+}

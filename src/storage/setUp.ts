@@ -1,0 +1,58 @@
+import type { Connection } from "@/src/storage/connection";
+import { wipeTraces } from "@/src/storage/erase";
+import { DatabaseUnavailable, DiskFull, recogniseFailure } from "@/src/storage/failures";
+import { migrate, MIGRATIONS } from "@/src/storage/migrations";
+
+/** 8 MB. Checking reads every page, so past this size it would slow down each launch. */
+const MAX_PAGES_CHECKED = 2048;
+
+/** Makes a new connection ready for queries. A file that it refuses has not been written to. */
+export async function setUp(db: Connection): Promise<void> {
+  // The web has no shared memory, and can use a write-ahead log only under an exclusive lock.
+  await db.exec("PRAGMA locking_mode = EXCLUSIVE");
+  const format = await checkFile(db);
+  // With FULL, a commit is on the disk before it is acknowledged.
+  await db.exec(`
+    PRAGMA synchronous = FULL;
+    PRAGMA journal_mode = WAL;
+    PRAGMA secure_delete = ON;
+    PRAGMA temp_store = MEMORY;
+    PRAGMA foreign_keys = OFF`);
+  await migrate(db, format);
+  // Only now: with foreign keys on, a migration that rebuilds a table would delete its dependants.
+  await db.exec(`
+    PRAGMA foreign_keys = ON;
+    CREATE TEMP VIEW IF NOT EXISTS liveItem AS SELECT * FROM item WHERE deletedAt IS NULL;
+    CREATE TEMP TABLE IF NOT EXISTS stagedSentence (
+      saveId, "index", text, spoken, language, startsParagraph, charStart, tickStart, tickEnd
+    )`);
+  await finishInterruptedWork(db);
+}
+
+/** Resolves to the file's format, which is 0 for a new one. */
+async function checkFile(db: Connection): Promise<number> {
+  const file = await db.first<{ format: number; pages: number; hasTables: number }>(
+    `SELECT user_version AS format, page_count AS pages,
+      EXISTS (SELECT 1 FROM sqlite_schema) AS hasTables
+    FROM pragma_user_version, pragma_page_count`,
+  );
+  if (file === null) throw new DatabaseUnavailable("unknown");
+  if (file.format > MIGRATIONS.length) throw new DatabaseUnavailable("newer");
+  if (file.format < 1 && file.hasTables) throw new DatabaseUnavailable("damaged");
+  if (file.pages <= MAX_PAGES_CHECKED) {
+    const check = await db.first<{ quick_check: string }>("PRAGMA quick_check(1)");
+    if (check?.quick_check !== "ok") throw new DatabaseUnavailable("damaged");
+  }
+  return file.format;
+}
+
+async function finishInterruptedWork(db: Connection): Promise<void> {
+  try {
+    await db.run("UPDATE summary SET state = 'none' WHERE state = 'generating'");
+    await db.run("DELETE FROM item WHERE deletedAt IS NOT NULL");
+    await wipeTraces(db);
+  } catch (error) {
+    // A full disk must not lock the listener out. The next launch tries again.
+    if (!(recogniseFailure(error) instanceof DiskFull)) throw error;
+  }
+}

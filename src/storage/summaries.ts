@@ -1,0 +1,47 @@
+import type { Sentence, SummaryState } from "@/src/data/model";
+import { getBacklogEntry } from "@/src/storage/backlog";
+import { write } from "@/src/storage/database";
+import { withStagedText } from "@/src/storage/staging";
+
+export async function getSummaryState(itemId: string): Promise<SummaryState> {
+  return (await getBacklogEntry(itemId))?.summaryState ?? "none";
+}
+
+/**
+ * A ready summary stays ready, since a place may lie in it. An item that waits for Undo takes the
+ * state too, or it would come back still generating.
+ */
+export async function setSummaryState(
+  itemId: string,
+  state: Exclude<SummaryState, "ready">,
+  targetChars: number | null = null,
+): Promise<void> {
+  await write((db) =>
+    db.run(
+      `INSERT INTO summary (itemId, state, targetChars)
+      SELECT id, :state, coalesce(:targetChars, 0) FROM item WHERE id = :itemId
+      ON CONFLICT DO UPDATE SET state = :state, targetChars = coalesce(:targetChars, targetChars)
+      WHERE state <> 'ready'`,
+      { itemId, state, targetChars },
+    ),
+  );
+}
+
+/** Does nothing if the item is gone, or has its summary already. */
+export function saveSummary(
+  itemId: string,
+  targetChars: number,
+  sentences: Iterable<Sentence>,
+): Promise<void> {
+  return withStagedText(sentences, async (db, text) => {
+    const saved = await db.run(
+      `REPLACE INTO summary
+        (itemId, state, targetChars, createdAt, charCount, sentenceCount, ticks, lastSpokenIndex)
+      SELECT id, 'ready', :targetChars, :now, :charCount, :sentenceCount, :ticks, :lastSpokenIndex
+      FROM liveItem WHERE id = :itemId
+        AND NOT EXISTS (SELECT 1 FROM summary WHERE itemId = :itemId AND state = 'ready')`,
+      { itemId, targetChars, now: Date.now(), ...text.extent },
+    );
+    if (saved > 0) await text.storeAs(itemId, "summary");
+  });
+}

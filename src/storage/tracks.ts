@@ -1,0 +1,94 @@
+import type { Extent, Sentence, Track, Variant } from "@/src/data/model";
+import type { Connection, Params } from "@/src/storage/connection";
+import { read } from "@/src/storage/database";
+import { selectItem } from "@/src/storage/items";
+
+type SentenceRow = Omit<Sentence, "spoken" | "startsParagraph"> & {
+  /** Null where it is the same as the text, as it mostly is. */
+  spoken: string | null;
+  startsParagraph: number;
+};
+
+const READY_ROW: Record<Variant, string> = {
+  original: "item WHERE id = :itemId AND status = 'ready'",
+  summary: "summary WHERE itemId = :itemId AND state = 'ready'",
+};
+
+/** Null unless that variant is ready. */
+export function getTrack(itemId: string, variant: Variant): Promise<Track | null> {
+  return read((db) => selectTrack(db, itemId, variant));
+}
+
+export function readSentences(track: Track, fromIndex: number, count: number): Promise<Sentence[]> {
+  return read((db) => selectPage(db, track, fromIndex, count));
+}
+
+export function sentenceAtTick(track: Track, tick: number): Promise<Sentence | null> {
+  return lastStartingBy(track, "tickStart", tick);
+}
+
+export function sentenceAtChar(track: Track, charOffset: number): Promise<Sentence | null> {
+  return lastStartingBy(track, "charStart", charOffset);
+}
+
+export async function selectTrack(
+  db: Connection,
+  itemId: string,
+  variant: Variant,
+): Promise<Track | null> {
+  const item = await selectItem(db, itemId);
+  const extent = await db.first<Extent>(
+    `SELECT sentenceCount, charCount, ticks, lastSpokenIndex FROM ${READY_ROW[variant]}`,
+    { itemId },
+  );
+  return item && extent && { item, variant, extent };
+}
+
+export function selectPage(
+  db: Connection,
+  track: Track,
+  fromIndex: number,
+  count: number,
+): Promise<Sentence[]> {
+  return selectSentences(db, track, `"index" >= :fromIndex ORDER BY "index" LIMIT :count`, {
+    fromIndex,
+    count,
+  });
+}
+
+/** The first sentence starts at 0, so an offset past either end finds the sentence at that end. */
+function lastStartingBy(
+  track: Track,
+  start: "tickStart" | "charStart",
+  offset: number,
+): Promise<Sentence | null> {
+  return read(async (db) => {
+    const [sentence] = await selectSentences(
+      db,
+      track,
+      `${start} <= :offset ORDER BY ${start} DESC, "index" DESC LIMIT 1`,
+      { offset: Math.max(0, offset) },
+    );
+    return sentence ?? null;
+  });
+}
+
+async function selectSentences(
+  db: Connection,
+  { item, variant }: Track,
+  clauses: string,
+  params: Params,
+): Promise<Sentence[]> {
+  const rows = await db.all<SentenceRow>(
+    `SELECT "index", text, spoken, language, startsParagraph, charStart, tickStart, tickEnd
+    FROM sentence
+    WHERE itemId = (SELECT id FROM liveItem WHERE id = :itemId) AND variant = :variant
+      AND ${clauses}`,
+    { itemId: item.id, variant, ...params },
+  );
+  return rows.map((row) => ({
+    ...row,
+    spoken: row.spoken ?? row.text,
+    startsParagraph: row.startsParagraph === 1,
+  }));
+}
