@@ -1,5 +1,5 @@
 import { read, write } from "@/src/storage/database";
-import { wipeTraces } from "@/src/storage/erase";
+import { wipeTraces } from "@/src/storage/wipe";
 
 /** Hides an item from every read, until it is restored or erased. False if it was gone already. */
 export async function hideItem(itemId: string): Promise<boolean> {

@@ -16,7 +16,7 @@ export class DatabaseUnavailable extends UserError {
   }
 }
 
-export class DiskFull extends UserError {
+class DiskFull extends UserError {
   constructor(options: ErrorOptions) {
     super("There isn't enough free storage on this device. Free some, then try again.", options);
   }
@@ -37,4 +37,13 @@ export function recogniseFailure(cause: unknown): UserError | null {
     return new DatabaseUnavailable("openElsewhere", { cause });
   }
   return null;
+}
+
+/** For tidying that the next launch tries again: a full disk must not lock the listener out. */
+export async function unlessDiskIsFull(tidy: () => Promise<void>): Promise<void> {
+  try {
+    await tidy();
+  } catch (error) {
+    if (!(recogniseFailure(error) instanceof DiskFull)) throw error;
+  }
 }

@@ -73,7 +73,12 @@ export const MIGRATIONS: readonly string[] = [
     autoContinue INTEGER NOT NULL,
     autoMarkRead INTEGER NOT NULL,
     defaultVariant TEXT NOT NULL CHECK (defaultVariant IN ('original', 'summary'))
-  ) STRICT;`,
+  ) STRICT;
+
+  CREATE TABLE wipeDue (id INTEGER PRIMARY KEY CHECK (id = 1)) STRICT;
+  CREATE TRIGGER itemErased AFTER DELETE ON item BEGIN
+    INSERT OR IGNORE INTO wipeDue VALUES (1);
+  END`,
 ];
 
 /** Each step commits together with its number, so a failed one leaves the format before it. */

@@ -1,6 +1,6 @@
 import type { Connection } from "@/src/storage/connection";
-import { wipeTraces } from "@/src/storage/erase";
-import { DatabaseUnavailable, DiskFull, recogniseFailure } from "@/src/storage/failures";
+import { wipeTraces } from "@/src/storage/wipe";
+import { DatabaseUnavailable, unlessDiskIsFull } from "@/src/storage/failures";
 import { migrate, MIGRATIONS } from "@/src/storage/migrations";
 
 /** 8 MB. Checking reads every page, so past this size it would slow down each launch. */
@@ -26,7 +26,7 @@ export async function setUp(db: Connection): Promise<void> {
     CREATE TEMP TABLE IF NOT EXISTS stagedSentence (
       saveId, "index", text, spoken, language, startsParagraph, charStart, tickStart, tickEnd
     )`);
-  await finishInterruptedWork(db);
+  await unlessDiskIsFull(() => finishInterruptedWork(db));
 }
 
 /** Resolves to the file's format, which is 0 for a new one. */
@@ -47,12 +47,7 @@ async function checkFile(db: Connection): Promise<number> {
 }
 
 async function finishInterruptedWork(db: Connection): Promise<void> {
-  try {
-    await db.run("UPDATE summary SET state = 'none' WHERE state = 'generating'");
-    await db.run("DELETE FROM item WHERE deletedAt IS NOT NULL");
-    await wipeTraces(db);
-  } catch (error) {
-    // A full disk must not lock the listener out. The next launch tries again.
-    if (!(recogniseFailure(error) instanceof DiskFull)) throw error;
-  }
+  await db.run("UPDATE summary SET state = 'none' WHERE state = 'generating'");
+  await db.run("DELETE FROM item WHERE deletedAt IS NOT NULL");
+  await wipeTraces(db);
 }
