@@ -19,15 +19,38 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { card: 10, sheet: 18 } as const;
 
-export const size = { target: 48, icon: 24, column: 720 } as const;
+export const size = {
+  target: 48,
+  icon: 24,
+  column: 720,
+  playGlyph: 96,
+  playGlyphSmall: 64,
+  skipGlyph: 44,
+  chipGlyph: 20,
+  thumb: 14,
+  /** On a landscape screen lower than `lowScreen` the Reader's player stands beside the text. */
+  playerBeside: 300,
+  lowScreen: 560,
+  /** Under this height the Reader's player is drawn smaller. */
+  tallScreen: 700,
+} as const;
 
-export const fontSize = { caption: 14, body: 16, title: 18, reading: 19, headline: 24 } as const;
+export const fontSize = {
+  caption: 14,
+  body: 16,
+  title: 18,
+  reading: 19,
+  headline: 24,
+  display: 48,
+} as const;
 
 export const textStyles = StyleSheet.create({
   headline: { fontSize: fontSize.headline, fontWeight: "700", lineHeight: 31 },
   title: { fontSize: fontSize.title, fontWeight: "700", lineHeight: 24 },
   body: { fontSize: fontSize.body, lineHeight: 23 },
   caption: { fontSize: fontSize.caption, lineHeight: 20 },
+  reading: { fontSize: fontSize.reading, lineHeight: 29 },
+  readingJapanese: { fontSize: fontSize.reading, lineHeight: 35 },
 });
 
 export const layout = StyleSheet.create({

@@ -1,6 +1,44 @@
+import { useRoute, type RouteProp } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { Toast } from "@/src/components/common/Toast";
+import { Problem } from "@/src/components/reader/Problem";
+import { ReadyItem } from "@/src/components/reader/ReadyItem";
+import { TopBar } from "@/src/components/reader/TopBar";
+import { UnreadyItem } from "@/src/components/reader/UnreadyItem";
+import { layout, useAppTheme } from "@/src/components/theme";
+import type { RootStackParamList } from "@/src/hooks/navigation";
+import { useShownItem } from "@/src/hooks/useShownItem";
 
 export function ReaderScreen(): ReactElement {
-  return <View />;
+  const { itemId } = useRoute<RouteProp<RootStackParamList, "Reader">>().params;
+  const shown = useShownItem(itemId);
+  const page = [layout.fill, { backgroundColor: useAppTheme().colors.surface }];
+
+  if (shown.kind === "ready") {
+    return (
+      <View style={page}>
+        <ReadyItem place={shown.place} />
+      </View>
+    );
+  }
+  return (
+    <SafeAreaView style={page}>
+      <View style={layout.fill}>
+        <TopBar />
+        {shown.kind === "unready" && <UnreadyItem item={shown.item} />}
+        {shown.kind === "gone" && <Problem icon="delete-outline" title="This item was deleted" />}
+        {shown.kind === "unreadable" && (
+          <Problem
+            icon="alert-circle-outline"
+            title="This item could not be opened"
+            lines={["Go back and open it again."]}
+          />
+        )}
+        <Toast />
+      </View>
+    </SafeAreaView>
+  );
 }

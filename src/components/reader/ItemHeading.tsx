@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Caption } from "@/src/components/common/Caption";
+import { ItemText } from "@/src/components/reader/ItemText";
+import { layout, space, textStyles, useAppTheme } from "@/src/components/theme";
+import type { Item } from "@/src/data/model";
+import { sourceLabel } from "@/src/data/sourceLabel";
+
+interface Props {
+  item: Item;
+  children?: ReactNode;
+}
+
+export function ItemHeading({ item, children }: Props): ReactElement {
+  const { accent } = useAppTheme().sources[item.sourceType];
+  return (
+    <View style={[layout.column, styles.heading]}>
+      <Caption style={[styles.source, { color: accent }]}>{sourceLabel(item)}</Caption>
+      <ItemText role="heading" language={item.language} style={textStyles.headline}>
+        {item.title}
+      </ItemText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: space.xs, paddingTop: space.xs, paddingHorizontal: space.s + space.m },
+  source: { fontWeight: "700" },
+});

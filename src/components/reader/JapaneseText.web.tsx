@@ -1,0 +1,9 @@
+import type { ReactElement } from "react";
+import { Text, type TextProps } from "react-native";
+
+const JAPANESE = { lang: "ja" };
+
+/** Browsers choose the kanji's forms, the line breaks and a screen reader's voice by `lang`. */
+export function JapaneseText(props: TextProps): ReactElement {
+  return <Text {...props} {...JAPANESE} />;
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { GlyphButton } from "@/src/components/reader/GlyphButton";
+import { PlayerChips } from "@/src/components/reader/PlayerChips";
+import { Scrubber } from "@/src/components/reader/Scrubber";
+import { size, space, useAppTheme } from "@/src/components/theme";
+import type { Place } from "@/src/data/model";
+import type { ReaderControls } from "@/src/hooks/useReaderControls";
+import { SKIP_SECONDS } from "@/src/services/session/skipSeconds";
+
+interface Props {
+  place: Place;
+  controls: ReaderControls;
+  /** Whether it stands beside the text, at full height. */
+  beside: boolean;
+}
+
+export function PlayerBlock({ place, controls, beside }: Props): ReactElement {
+  const { item } = place.track;
+  const { solid, onSolid: color } = useAppTheme().sources[item.sourceType];
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const glyph = height / fontScale < size.tallScreen ? size.playGlyphSmall : size.playGlyph;
+
+  return (
+    <View
+      style={[
+        styles.block,
+        { backgroundColor: solid, paddingRight: insets.right, paddingBottom: insets.bottom },
+        beside && { width: size.playerBeside + insets.right, paddingTop: insets.top },
+      ]}
+    >
+      <View style={styles.controls}>
+        <Scrubber place={place} controls={controls} color={color} />
+        <View style={styles.transport}>
+          <GlyphButton
+            icon="rewind-15"
+            label="Back 15 seconds"
+            color={color}
+            glyphSize={size.skipGlyph}
+            onPress={() => controls.skip(-SKIP_SECONDS)}
+          />
+          <GlyphButton
+            icon={controls.playing ? "pause" : "play"}
+            label={controls.playing ? "Pause" : "Play"}
+            color={color}
+            glyphSize={glyph}
+            onPress={controls.togglePlaying}
+          />
+          <GlyphButton
+            icon="fast-forward-15"
+            label="Forward 15 seconds"
+            color={color}
+            glyphSize={size.skipGlyph}
+            onPress={() => controls.skip(SKIP_SECONDS)}
+          />
+        </View>
+        <PlayerChips language={item.language} color={color} onNextItem={controls.nextItem} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { alignItems: "center", justifyContent: "center" },
+  controls: {
+    width: "100%",
+    maxWidth: size.column,
+    paddingHorizontal: space.s + space.m,
+    paddingBottom: space.s,
+  },
+  transport: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: space.xl,
+  },
+});

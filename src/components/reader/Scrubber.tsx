@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+import { formatTime } from "@/src/components/common/formatTime";
+import { SKIP_SECONDS } from "@/src/services/session/skipSeconds";
+import { useScrubDrag } from "@/src/components/reader/useScrubDrag";
+import { size, space, textStyles } from "@/src/components/theme";
+import type { Place } from "@/src/data/model";
+import type { ReaderControls } from "@/src/hooks/useReaderControls";
+import { useScreenReader } from "@/src/hooks/useScreenReader";
+import { useSettings } from "@/src/hooks/useSettings";
+import { ticksToSeconds } from "@/src/text/timeline";
+
+const STEP_SHARE = 0.05;
+const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+
+/** Steps for a browser's keys and a screen reader's swipes. Home and End cross the whole item. */
+const STEPS: Partial<Record<string, number>> = {
+  increment: 1,
+  decrement: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  End: 1 / STEP_SHARE,
+  Home: -1 / STEP_SHARE,
+};
+
+interface Props {
+  place: Place;
+  controls: ReaderControls;
+  color: string;
+}
+
+export function Scrubber({ place, controls, color }: Props): ReactElement {
+  const { rate } = useSettings();
+  const { ticks } = place.track.extent;
+  const { dragged, dragProps } = useScrubDrag(controls.scrub);
+  const fraction = dragged ?? place.sentence.tickStart / Math.max(1, ticks);
+  const total = ticksToSeconds(ticks, rate);
+  const elapsed = fraction * total;
+
+  // A screen reader says each new value of the control under its focus, over the voice.
+  const [focused, setFocused] = useState(false);
+  const [told, setTold] = useState(fraction);
+  const quiet = (useScreenReader() || focused) && controls.playing;
+  if (!quiet && told !== fraction) setTold(fraction);
+
+  function step(command: string): void {
+    const steps = STEPS[command];
+    if (steps === undefined) return;
+    const seconds = steps * Math.max(SKIP_SECONDS, total * STEP_SHARE);
+    controls.skip(seconds);
+    setTold(Math.min(1, Math.max(0, fraction + seconds / Math.max(1, total))));
+  }
+  const keyProps = { onKeyDown: ({ key }: { key: string }) => step(key) };
+
+  return (
+    <View
+      {...dragProps}
+      {...keyProps}
+      accessible
+      tabIndex={0}
+      role="slider"
+      aria-label="Position"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(told * 100)}
+      aria-valuetext={`${formatTime(told * total)} of ${formatTime(total)}`}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={styles.target}
+    >
+      <View aria-hidden style={styles.face}>
+        <View style={[styles.rail, { backgroundColor: `${color}40` }]}>
+          <View style={[styles.rail, { backgroundColor: color, width: `${fraction * 100}%` }]}>
+            <View
+              style={[styles.thumb, { backgroundColor: color }, dragged !== null && styles.held]}
+            />
+          </View>
+        </View>
+        <View style={styles.times}>
+          {[elapsed, total].map((seconds, end) => (
+            <Text
+              key={end}
+              selectable={false}
+              maxFontSizeMultiplier={2}
+              style={[textStyles.caption, styles.time, { color }]}
+            >
+              {formatTime(seconds)}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, paddingTop: space.xl, cursor: "pointer" },
+  // Touches must land on the target, from whose edge they are measured.
+  face: { gap: space.s, pointerEvents: "none" },
+  rail: { height: space.xs, borderRadius: space.xs, justifyContent: "center" },
+  thumb: {
+    position: "absolute",
+    right: -size.thumb / 2,
+    width: size.thumb,
+    height: size.thumb,
+    borderRadius: size.thumb,
+  },
+  held: { transform: [{ scale: 1.5 }] },
+  times: { flexDirection: "row", justifyContent: "space-between" },
+  time: { fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ActionButton } from "@/src/components/common/ActionButton";
+import { Toast } from "@/src/components/common/Toast";
+import { Problem } from "@/src/components/reader/Problem";
+import { SentenceList } from "@/src/components/reader/SentenceList";
+import { layout, size, space } from "@/src/components/theme";
+import type { Place } from "@/src/data/model";
+import type { ReaderControls } from "@/src/hooks/useReaderControls";
+import { useScreenReader } from "@/src/hooks/useScreenReader";
+import { useSentenceWindow } from "@/src/hooks/useSentenceWindow";
+
+interface Props {
+  place: Place;
+  controls: ReaderControls;
+  heading: ReactElement;
+  onHeadingInView: (inView: boolean) => void;
+}
+
+/** The text of one track. A far jump mounts a new list, which opens right at its sentence. */
+export function TextPage({ controls, ...listProps }: Props): ReactElement {
+  const window = useSentenceWindow(listProps.place);
+  const { loaded } = window;
+  // Scrolling would take the row under a screen reader's focus away, and make it speak.
+  const holdStill = useScreenReader() && controls.playing;
+  const following = controls.following && !holdStill;
+
+  function returnToSentence(): void {
+    controls.setFollowing(true);
+    if (holdStill) window.reopen();
+  }
+
+  if (window.failed) {
+    return (
+      <Problem icon="alert-circle-outline" title="This text could not be read">
+        <ActionButton mode="contained" onPress={window.reopen}>
+          Retry
+        </ActionButton>
+      </Problem>
+    );
+  }
+
+  return (
+    <View style={layout.fill}>
+      {loaded && (
+        <SentenceList
+          {...listProps}
+          key={loaded.opening.key}
+          controls={{ ...controls, following }}
+          sentences={loaded.sentences}
+          openingIndex={loaded.opening.index}
+          window={window}
+        />
+      )}
+      {!following && (
+        <View style={styles.floating}>
+          <ActionButton
+            mode="contained"
+            icon="crosshairs-gps"
+            maxFontSizeMultiplier={1.4}
+            onPress={returnToSentence}
+            style={styles.pill}
+          >
+            Current sentence
+          </ActionButton>
+        </View>
+      )}
+      <Toast clearance={following ? 0 : size.target + space.m} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  floating: { position: "absolute", bottom: space.m, alignSelf: "center", maxWidth: "100%" },
+  pill: { borderRadius: size.target },
+});

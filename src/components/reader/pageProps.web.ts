@@ -1,0 +1,16 @@
+/** Browsers have no drag events for scrolling. A pointer is a finger, or the scrollbar's thumb. */
+export function scrollerProps(onHand: () => void): object {
+  return {
+    role: "article",
+    tabIndex: 0,
+    onWheel: onHand,
+    onKeyDown: onHand,
+    onPointerDown: onHand,
+    onTouchMove: onHand,
+  };
+}
+
+/** Plain text that takes a click: as buttons, thousands of sentences would bury the controls. */
+export function sentenceProps(marked: boolean): object {
+  return { role: "paragraph", tabIndex: -1, "aria-current": marked || undefined };
+}

@@ -1,0 +1,53 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import type { Item, Place } from "@/src/data/model";
+import { queryClient, queryKeys } from "@/src/data/queryClient";
+import { useAppNavigation } from "@/src/hooks/navigation";
+import { usePlayer } from "@/src/hooks/usePlayer";
+import { player } from "@/src/services/player";
+import { getItem } from "@/src/storage/items";
+import { loadPlace } from "@/src/storage/progress";
+
+export type ShownItem =
+  | { kind: "ready"; place: Place }
+  | { kind: "unready"; item: Item }
+  | { kind: "loading" | "gone" | "unreadable" };
+
+function shownKey(itemId: string): readonly string[] {
+  return [...queryKeys.item(itemId), "shown"];
+}
+
+async function loadShown(itemId: string): Promise<ShownItem> {
+  const item = await getItem(itemId);
+  if (item && item.status !== "ready") return { kind: "unready", item };
+  const place = await loadPlace(itemId);
+  return place ? { kind: "ready", place } : { kind: "gone" };
+}
+
+/** What the Reader shows: the player's place if it holds this item, and else the saved one. */
+export function useShownItem(itemId: string): ShownItem {
+  const navigation = useAppNavigation();
+  const live = usePlayer(({ place }) => (place?.track.item.id === itemId ? place : null));
+  const saved = useQuery({
+    queryKey: shownKey(itemId),
+    queryFn: () => loadShown(itemId),
+    enabled: !live,
+    gcTime: 0,
+  });
+
+  useEffect(
+    () =>
+      player.store.subscribe(({ place }, { place: left }) => {
+        const nextId = place?.track.item.id;
+        if (left?.track.item.id !== itemId || nextId === itemId) return;
+        // Bridges the moment until the player has saved its place and announced the change.
+        queryClient.setQueryData<ShownItem>(shownKey(itemId), { kind: "ready", place: left });
+        if (nextId !== undefined) navigation.setParams({ itemId: nextId });
+      }),
+    [itemId, navigation],
+  );
+
+  if (live) return { kind: "ready", place: live };
+  return saved.data ?? { kind: saved.isError ? "unreadable" : "loading" };
+}
