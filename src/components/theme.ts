@@ -21,6 +21,7 @@ export const radius = { card: 10, sheet: 18 } as const;
 
 export const size = {
   target: 48,
+  largeTarget: 56,
   icon: 24,
   column: 720,
   playGlyph: 96,
@@ -36,6 +37,7 @@ export const size = {
 } as const;
 
 export const fontSize = {
+  tab: 12,
   caption: 14,
   body: 16,
   title: 18,

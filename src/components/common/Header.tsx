@@ -8,17 +8,19 @@ import { layout, size, space, textStyles } from "@/src/components/theme";
 
 interface Props {
   title: string;
-  onClose?: () => void;
+  onBack?: () => void;
 }
 
-export function Header({ title, onClose }: Props): ReactElement {
+export function Header({ title, onBack }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[layout.column, styles.bar, { marginTop: top + space.s }]}>
+    <View
+      style={[layout.column, styles.bar, onBack && styles.withBack, { marginTop: top + space.s }]}
+    >
+      {onBack && <IconAction icon="arrow-left" label="Go back" onPress={onBack} />}
       <Text role="heading" style={[textStyles.headline, layout.fill]}>
         {title}
       </Text>
-      {onClose && <IconAction icon="close" label="Close" onPress={onClose} />}
     </View>
   );
 }
@@ -29,7 +31,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     minHeight: size.target,
     marginBottom: space.xs,
-    paddingLeft: space.l,
-    paddingRight: space.xs,
+    paddingHorizontal: space.l,
   },
+  withBack: { paddingLeft: space.xs },
 });

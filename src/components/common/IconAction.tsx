@@ -1,32 +1,28 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { IconButton } from "react-native-paper";
 
-import { size } from "@/src/components/theme";
+import { size, space } from "@/src/components/theme";
 
 interface Props {
   icon: string;
   label: string;
   onPress: () => void;
   color?: string;
-  iconSize?: number;
+  /** The button's diameter. The icon grows with it. */
+  target?: number;
 }
 
-/** An icon button with a name and a full-size target. */
-export function IconAction({ icon, label, onPress, color, iconSize }: Props): ReactElement {
+export function IconAction(props: Props): ReactElement {
+  const { icon, label, onPress, color, target = size.target } = props;
   return (
     <IconButton
       icon={icon}
       iconColor={color}
-      size={iconSize}
+      size={target - 2 * space.m}
       accessibilityLabel={label}
       onPress={onPress}
       hitSlop={0}
-      style={styles.button}
+      style={{ width: target, height: target, borderRadius: target / 2, margin: 0 }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { width: size.target, height: size.target, borderRadius: size.target / 2, margin: 0 },
-});

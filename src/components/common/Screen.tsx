@@ -8,17 +8,17 @@ import { layout } from "@/src/components/theme";
 
 interface Props {
   title: string;
-  onClose?: () => void;
+  onBack?: () => void;
   /** The height of whatever floats at the foot of the screen. */
   toastClearance?: number;
   children: ReactNode;
 }
 
-export function Screen({ title, onClose, toastClearance, children }: Props): ReactElement {
+export function Screen({ title, onBack, toastClearance, children }: Props): ReactElement {
   const { left, right } = useSafeAreaInsets();
   return (
     <View style={[layout.fill, { marginLeft: left, marginRight: right }]}>
-      <Header title={title} onClose={onClose} />
+      <Header title={title} onBack={onBack} />
       {children}
       <Toast clearance={toastClearance} />
     </View>

@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { enableScreens } from "react-native-screens";
+
+import { Tabs } from "@/app/Tabs";
+import { AddScreen } from "@/src/components/add/AddScreen";
+import { ReaderScreen } from "@/src/components/reader/ReaderScreen";
+import { useAppTheme, type AppTheme } from "@/src/components/theme";
+import type { RootStackParamList } from "@/src/hooks/navigation";
+import { useNoticeExpiry } from "@/src/hooks/useNotices";
+
+// Off by default on the web, where a covered tab would then keep its place in the focus order.
+enableScreens();
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function navigationTheme({ dark, colors }: AppTheme): Theme {
+  return {
+    ...DefaultTheme,
+    dark,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.error,
+    },
+  };
+}
+
+export function RootStack(): ReactElement {
+  useNoticeExpiry();
+  const theme = useAppTheme();
+  const animation = theme.animation.scale === 0 ? "fade" : "default";
+  return (
+    <NavigationContainer theme={navigationTheme(theme)} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Add" component={AddScreen} />
+        <Stack.Screen name="Reader" component={ReaderScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,53 @@
+import { BottomTabBar, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
+import { Icon } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { BacklogScreen } from "@/src/components/backlog/BacklogScreen";
+import { MiniPlayer } from "@/src/components/backlog/MiniPlayer";
+import { SettingsScreen } from "@/src/components/settings/SettingsScreen";
+import { fontSize, size, useAppTheme } from "@/src/components/theme";
+import { VoicesScreen } from "@/src/components/voices/VoicesScreen";
+import type { TabParamList } from "@/src/hooks/navigation";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const ICONS: Record<keyof TabParamList, string> = {
+  Backlog: "inbox-full",
+  Voices: "microphone",
+  Settings: "cog",
+};
+
+export function Tabs(): ReactElement {
+  const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => (
+        <>
+          <MiniPlayer />
+          <BottomTabBar {...props} />
+        </>
+      )}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarStyle: { height: size.target + fontSize.tab * fontScale + bottom },
+        tabBarLabelStyle: { fontSize: fontSize.tab, fontWeight: "700" },
+        tabBarIcon: ({ focused, color }) => (
+          <Icon
+            source={focused ? ICONS[route.name] : `${ICONS[route.name]}-outline`}
+            color={color}
+            size={size.icon}
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="Backlog" component={BacklogScreen} />
+      <Tab.Screen name="Voices" component={VoicesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,48 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AddWays } from "@/src/components/add/AddWays";
+import { ChosenWay } from "@/src/components/add/ChosenWay";
+import { ConfirmSheet } from "@/src/components/common/ConfirmSheet";
+import { Screen } from "@/src/components/common/Screen";
+import { layout, space } from "@/src/components/theme";
+import type { RootStackParamList } from "@/src/hooks/navigation";
+import { useAddForm } from "@/src/hooks/useAddForm";
+
+type Props = NativeStackScreenProps<RootStackParamList, "Add">;
+
+export function AddScreen({ navigation, route }: Props): ReactElement {
+  const form = useAddForm(route.params?.mode);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Screen title="Add" onBack={navigation.goBack} toastClearance={bottom}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            layout.column,
+            styles.content,
+            { paddingBottom: bottom + space.l },
+          ]}
+        >
+          <AddWays chosen={form.mode} disabled={form.busy} onChoose={form.choose} />
+          <ChosenWay form={form} />
+        </ScrollView>
+      </Screen>
+      <ConfirmSheet
+        visible={form.guard.asking}
+        question="Discard what you typed?"
+        consequence="It is not in your backlog yet."
+        confirmLabel="Discard"
+        onConfirm={form.guard.leave}
+        onDismiss={form.guard.stay}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.l, paddingHorizontal: space.l, paddingTop: space.xs },
+});

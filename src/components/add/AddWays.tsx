@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+
+import { Caption } from "@/src/components/common/Caption";
+import { SourceIcon } from "@/src/components/common/SourceIcon";
+import { layout, radius, space, textStyles, useAppTheme } from "@/src/components/theme";
+import type { SourceType } from "@/src/data/model";
+import type { AddMode } from "@/src/hooks/navigation";
+
+const TILE_WIDTH = 88;
+
+interface Way {
+  mode: AddMode;
+  source: SourceType;
+  label: string;
+  hint: string;
+}
+
+const WAYS: Way[] = [
+  { mode: "paste", source: "paste", label: "Paste from clipboard", hint: "Text that you copied" },
+  { mode: "file", source: "txt", label: "Import file", hint: "A PDF or a .txt file" },
+  { mode: "url", source: "web", label: "Enter URL", hint: "An article on the web" },
+];
+
+interface Props {
+  /** Once a way is chosen, the three shrink to tiles and leave the room to its form. */
+  chosen?: AddMode;
+  disabled?: boolean;
+  onChoose: (mode: AddMode) => void;
+}
+
+export function AddWays({ chosen, disabled, onChoose }: Props): ReactElement {
+  const { colors, sources } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={chosen ? styles.tiles : styles.rows}>
+      {WAYS.map(({ mode, source, label, hint }) => (
+        <TouchableRipple
+          key={mode}
+          borderless
+          role="button"
+          aria-label={label}
+          aria-current={mode === chosen}
+          accessibilityState={{ selected: mode === chosen }}
+          accessibilityHint={hint}
+          disabled={disabled}
+          onPress={() => onChoose(mode)}
+          style={[
+            styles.way,
+            { backgroundColor: mode === chosen ? sources[source].soft : colors.surface },
+            chosen && { flexGrow: 1, flexBasis: TILE_WIDTH * fontScale },
+          ]}
+        >
+          <View style={chosen ? styles.tile : styles.row}>
+            <SourceIcon type={source} />
+            {chosen ? (
+              <Text style={[textStyles.caption, styles.tileLabel]}>{label}</Text>
+            ) : (
+              <View style={layout.fill}>
+                <Text style={textStyles.title}>{label}</Text>
+                <Caption>{hint}</Caption>
+              </View>
+            )}
+          </View>
+        </TouchableRipple>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: space.m },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.s },
+  way: { borderRadius: radius.card },
+  row: { flexDirection: "row", alignItems: "center", gap: space.m, padding: space.l },
+  tile: { alignItems: "center", gap: space.xs, padding: space.s },
+  tileLabel: { fontWeight: "700", textAlign: "center" },
+});

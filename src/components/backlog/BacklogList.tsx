@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import DraggableFlatList from "react-native-draggable-flatlist";
+
+import { ADD_BUTTON_CLEARANCE } from "@/src/components/backlog/AddButton";
+import { BacklogRow } from "@/src/components/backlog/BacklogRow";
+import { ContinueCard } from "@/src/components/backlog/ContinueCard";
+import { ActionButton } from "@/src/components/common/ActionButton";
+import { Explanation } from "@/src/components/common/Explanation";
+import { layout } from "@/src/components/theme";
+import { useBacklog } from "@/src/hooks/useBacklog";
+import { useContinueEntry } from "@/src/hooks/useContinueEntry";
+import { useScrollLock } from "@/src/hooks/useScrollLock";
+import { hapticTap } from "@/src/services/haptics";
+import type { BacklogFilter } from "@/src/storage/backlog";
+
+/** Out of a finger's reach, so that the list's own pan leaves scrolls and swipes alone. */
+const NEVER = 10_000;
+
+const NO_ENTRIES: Record<BacklogFilter, ReactElement | null> = {
+  unread: (
+    <Explanation icon="check-all" title="Nothing left to hear">
+      Press + to queue something new.
+    </Explanation>
+  ),
+  read: (
+    <Explanation icon="check" title="Nothing finished yet">
+      Items move here when they end, or when you swipe them to the right.
+    </Explanation>
+  ),
+  all: null,
+};
+
+export function BacklogList({ filter }: { filter: BacklogFilter }): ReactElement | null {
+  const { entries, failed, reload, loadMore, move } = useBacklog(filter);
+  const offered = useContinueEntry();
+  const [dragging, setDragging] = useState(false);
+  useScrollLock(dragging);
+
+  if (failed) {
+    return (
+      <>
+        <Explanation icon="alert-circle-outline" title="The list could not be loaded">
+          Nothing that you saved has been changed.
+        </Explanation>
+        <ActionButton onPress={reload}>Try again</ActionButton>
+      </>
+    );
+  }
+  if (!entries) return null;
+
+  return (
+    <DraggableFlatList
+      data={entries}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: entry, drag, isActive }) => {
+        const index = entries.indexOf(entry);
+        return (
+          <BacklogRow
+            entry={entry}
+            lifted={isActive}
+            onLift={drag}
+            first={index === 0}
+            last={index === entries.length - 1}
+            moveBy={(steps) => move(index, index + steps)}
+          />
+        );
+      }}
+      ListHeaderComponent={offered && filter !== "read" ? <ContinueCard entry={offered} /> : null}
+      ListEmptyComponent={NO_ENTRIES[filter]}
+      activationDistance={dragging ? 1 : NEVER}
+      onDragBegin={() => {
+        hapticTap();
+        setDragging(true);
+      }}
+      onPlaceholderIndexChange={hapticTap}
+      onRelease={() => setDragging(false)}
+      onDragEnd={({ from, to }) => move(from, to)}
+      onEndReached={loadMore}
+      windowSize={5}
+      containerStyle={layout.fill}
+      style={layout.fill}
+      contentContainerStyle={[layout.column, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: ADD_BUTTON_CLEARANCE },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import { Caption } from "@/src/components/common/Caption";
+import { formatTime } from "@/src/components/common/formatTime";
+import { IconAction } from "@/src/components/common/IconAction";
+import { ItemTitle } from "@/src/components/backlog/ItemTitle";
+import { Panel } from "@/src/components/common/Panel";
+import { ProgressLine } from "@/src/components/common/ProgressLine";
+import { size, space, textStyles, useAppTheme } from "@/src/components/theme";
+import type { BacklogEntry } from "@/src/data/model";
+import { useAppNavigation } from "@/src/hooks/navigation";
+import { useEntryProgress } from "@/src/hooks/useEntryProgress";
+import { useSettings } from "@/src/hooks/useSettings";
+import { player } from "@/src/services/player";
+import { ticksToSeconds } from "@/src/text/timeline";
+
+export function ContinueCard({ entry }: { entry: BacklogEntry }): ReactElement {
+  const { item } = entry;
+  const { solid, onSolid, accent } = useAppTheme().sources[item.sourceType];
+  const navigation = useAppNavigation();
+  const { rate } = useSettings();
+  const { ticks, ticksHeard } = useEntryProgress(entry);
+  return (
+    <Panel testID="continue-card" style={styles.card}>
+      <TouchableRipple
+        role="button"
+        onPress={() => navigation.navigate("Reader", { itemId: item.id })}
+      >
+        <View style={styles.content}>
+          <View style={styles.heading}>
+            <Caption>{ticksHeard > 0 ? "Continue" : "Up next"}</Caption>
+            <ItemTitle item={item} numberOfLines={3} style={textStyles.headline} />
+          </View>
+          <ProgressLine fraction={ticksHeard / ticks} color={accent} />
+          <View style={styles.times}>
+            <Caption>{formatTime(ticksToSeconds(ticksHeard, rate))}</Caption>
+            <Caption>{formatTime(ticksToSeconds(ticks, rate))}</Caption>
+          </View>
+        </View>
+      </TouchableRipple>
+      <View style={[styles.play, { backgroundColor: solid }]}>
+        <IconAction
+          icon="play"
+          label="Play"
+          color={onSolid}
+          target={size.largeTarget}
+          onPress={() => player.playItem(item.id)}
+        />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: space.l, marginBottom: space.xl },
+  content: { gap: space.s, padding: space.l },
+  heading: {
+    minHeight: size.largeTarget,
+    marginRight: size.largeTarget + space.m,
+    marginBottom: space.l,
+  },
+  times: { flexDirection: "row", justifyContent: "space-between" },
+  play: { position: "absolute", top: space.l, right: space.l, borderRadius: size.largeTarget / 2 },
+});

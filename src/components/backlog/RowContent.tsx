@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { describeEntry } from "@/src/components/backlog/describeEntry";
+import { Caption } from "@/src/components/common/Caption";
+import { ItemTitle } from "@/src/components/backlog/ItemTitle";
+import { ProgressLine } from "@/src/components/common/ProgressLine";
+import { SourceIcon } from "@/src/components/common/SourceIcon";
+import { radius, space, textStyles, useAppTheme } from "@/src/components/theme";
+import type { BacklogEntry } from "@/src/data/model";
+import { sourceLabel } from "@/src/data/sourceLabel";
+import { useEntryProgress } from "@/src/hooks/useEntryProgress";
+import { useSettings } from "@/src/hooks/useSettings";
+
+export function RowContent({ entry }: { entry: BacklogEntry }): ReactElement {
+  const { item } = entry;
+  const { colors, sources } = useAppTheme();
+  const { soft, accent } = sources[item.sourceType];
+  const { rate } = useSettings();
+  const progress = useEntryProgress(entry);
+  const read = item.readState === "read";
+  const finished = read && progress.ticksHeard === 0;
+  return (
+    <View style={styles.row}>
+      <SourceIcon type={item.sourceType} />
+      <View style={styles.text}>
+        <ItemTitle
+          item={item}
+          numberOfLines={3}
+          style={[textStyles.title, read && { color: colors.onSurfaceVariant }]}
+        />
+        <View style={styles.details}>
+          <Caption numberOfLines={1} style={styles.shrink}>
+            {sourceLabel(item)} ·
+          </Caption>
+          <Caption style={styles.shrink}>{describeEntry(item, progress, rate)}</Caption>
+          {entry.summaryState === "ready" && (
+            <Caption style={[styles.badge, { backgroundColor: soft, color: accent }]}>
+              Summary
+            </Caption>
+          )}
+        </View>
+        {item.errorMessage !== null && (
+          <Caption style={item.status === "failed" && { color: colors.error }}>
+            {item.errorMessage}
+          </Caption>
+        )}
+        {item.status === "ready" && (
+          <View style={styles.progress}>
+            <ProgressLine
+              fraction={finished ? 1 : progress.ticksHeard / progress.ticks}
+              color={accent}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: space.m, padding: space.l, paddingRight: 0 },
+  text: { flex: 1, gap: 2 },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
+  shrink: { flexShrink: 1 },
+  badge: {
+    fontWeight: "700",
+    paddingHorizontal: space.s,
+    borderRadius: radius.card,
+    overflow: "hidden",
+  },
+  progress: { marginTop: space.s },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text } from "react-native-paper";
+
+import { size, space, textStyles, useAppTheme } from "@/src/components/theme";
+
+interface Props {
+  icon: string;
+  title: string;
+  level?: 1 | 2;
+  children: string;
+}
+
+/** Stands where content would be, and says why there is none and what to do next. */
+export function Explanation({ icon, title, level = 2, children }: Props): ReactElement {
+  const color = useAppTheme().colors.onSurfaceVariant;
+  return (
+    <View style={styles.block}>
+      <Icon source={icon} size={size.target} color={color} />
+      <Text role="heading" aria-level={level} style={[textStyles.headline, styles.text]}>
+        {title}
+      </Text>
+      <Text style={[textStyles.body, styles.text, { color }]}>{children}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    alignItems: "center",
+    gap: space.s,
+    paddingVertical: space.xl,
+    paddingHorizontal: space.l,
+  },
+  text: { textAlign: "center" },
+});

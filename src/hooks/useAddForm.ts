@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { useAppNavigation, type AddMode } from "@/src/hooks/navigation";
+import { useAddItem } from "@/src/hooks/useAddItem";
+import { useFileImport, type FileImport } from "@/src/hooks/useFileImport";
+import { useLeaveGuard, type LeaveGuard } from "@/src/hooks/useLeaveGuard";
+import { usePasteDraft, type PasteDraft } from "@/src/hooks/usePasteDraft";
+import { addLink } from "@/src/services/intake/addLink";
+import { addText } from "@/src/services/intake/addText";
+
+export interface AddForm {
+  mode: AddMode | undefined;
+  choose: (mode: AddMode) => void;
+  draft: PasteDraft;
+  file: FileImport;
+  address: string;
+  setAddress: (address: string) => void;
+  save: () => void;
+  busy: boolean;
+  error: string | null;
+  guard: LeaveGuard;
+}
+
+/** The Add screen's state. What was typed outlives a change of way, and a failed save. */
+export function useAddForm(firstMode: AddMode | undefined): AddForm {
+  const navigation = useAppNavigation();
+  const [mode, setMode] = useState(firstMode);
+  const [address, setAddress] = useState("");
+  const draft = usePasteDraft();
+  const file = useFileImport();
+  const { run, busy, saved, error, clearError } = useAddItem();
+  const submitted = busy || saved || error !== null;
+  const guard = useLeaveGuard((draft.edited || address !== "") && !submitted);
+
+  function begin(way: AddMode | undefined): void {
+    if (way === "paste") draft.paste();
+    if (way === "file") run(file.pick);
+  }
+
+  const beginFirstMode = useEffectEvent(() => begin(firstMode));
+  useEffect(() => beginFirstMode(), []);
+
+  useEffect(() => {
+    if (saved) navigation.popTo("Tabs");
+  }, [saved, navigation]);
+
+  return {
+    mode,
+    choose: (way) => {
+      clearError();
+      setMode(way);
+      begin(way);
+    },
+    draft,
+    file,
+    address,
+    setAddress: (typed) => {
+      clearError();
+      setAddress(typed);
+    },
+    save: () => run(() => (mode === "url" ? addLink(address) : addText(draft.text, draft.title))),
+    busy,
+    error: error ?? (mode === "paste" ? draft.error : null),
+    guard,
+  };
+}
