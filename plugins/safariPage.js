@@ -14,6 +14,6 @@ var ExtensionPreprocessingJS = {
     page.querySelectorAll(bulk).forEach((element) => element.remove());
     const html = page.outerHTML;
     const isReadable = document.contentType.includes("html") && html.length <= MAX_HTML_CHARS;
-    completionFunction({ url: document.URL, title: document.title, ...(isReadable && { html }) });
+    completionFunction({ url: document.URL, ...(isReadable && { html }) });
   },
 };

@@ -1,11 +1,10 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { z } from "zod";
 
 /**
- * The share sheet hands over through a folder of files named TIME_ID.KIND. A "share" file holds
- * what was shared and is never changed. A "page" file may follow, with the text of a shared link.
- * Each is written as a "draft" and then renamed, so it is whole or absent.
- * Android's ShareActivity.kt writes the same "share" files.
+ * The share sheet hands over through a folder of files named TIME_ID.KIND. A "share" file holds the
+ * shared text or link, as it came. A "page" file may follow, with the article behind the link.
+ * Each is written as a "draft" and then renamed, so it is whole or absent, and neither is ever
+ * changed, so the two sides need no lock. Android's ShareActivity.kt writes "share" files too.
  */
 export type FileKind = "share" | "page" | "draft";
 
@@ -14,23 +13,6 @@ export interface InboxEntry {
   sharedAt: number;
   id: string;
 }
-
-export const shareSchema = z.object({ text: z.string(), title: z.string() });
-export type Share = z.infer<typeof shareSchema>;
-
-export const pageSchema = z.object({
-  url: z.string(),
-  title: z.string().nullable(),
-  paragraphs: z.array(
-    z.object({
-      text: z.string(),
-      readings: z
-        .array(z.object({ start: z.number(), end: z.number(), spoken: z.string() }))
-        .optional(),
-    }),
-  ),
-});
-export type SharedPage = z.infer<typeof pageSchema>;
 
 const FILE_NAME = /^(\d+)_([\da-f-]{36})\.(?:share|page|draft)$/;
 
@@ -56,11 +38,9 @@ export function listInbox(): InboxEntry[] {
   return [...entries.values()].sort((a, b) => a.sharedAt - b.sharedAt);
 }
 
-export function writeToInbox(entry: InboxEntry, kind: "share", content: Share): void;
-export function writeToInbox(entry: InboxEntry, kind: "page", content: SharedPage): void;
-export function writeToInbox(entry: InboxEntry, kind: FileKind, content: object): void {
+export function writeToInbox(entry: InboxEntry, kind: "share" | "page", content: string): void {
   inboxFolder().create({ idempotent: true });
   const draft = inboxFile(entry, "draft");
-  draft.write(JSON.stringify(content));
+  draft.write(content);
   draft.rename(inboxFile(entry, kind).name);
 }

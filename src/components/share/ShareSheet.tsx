@@ -1,0 +1,80 @@
+import { close, type InitialProps, Text } from "expo-share-extension";
+import { type ReactElement, useEffect } from "react";
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  PlatformColor,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from "react-native";
+
+import { type ShareSaving, useShareSaving } from "@/src/hooks/useShareSaving";
+
+/** React Native can't read the text size in an extension, so the sheet's Swift passes it in. */
+type Props = InitialProps & { fontScale: number };
+
+/** How long each outcome stays up. An error stays until it is closed. */
+const SHOWN_MS: Partial<Record<ShareSaving["status"], number>> = { ready: 1200, pending: 2500 };
+
+function wordsFor(saving: ShareSaving): [headline: string, detail?: string] {
+  switch (saving.status) {
+    case "saving":
+      return ["Saving…"];
+    case "ready":
+      return ["Saved"];
+    case "pending":
+      return ["Saved", "Its text will be fetched when you next open the app."];
+    case "failed":
+      return ["Not saved", saving.reason];
+  }
+}
+
+export function ShareSheet({ fontScale, ...input }: Props): ReactElement {
+  const saving = useShareSaving(input);
+  const [headline, detail = ""] = wordsFor(saving);
+  const shownMs = SHOWN_MS[saving.status];
+  const body = [styles.text, { fontSize: 17 * fontScale }];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${headline} ${detail}`.trim());
+  }, [headline, detail]);
+
+  useEffect(() => {
+    if (shownMs === undefined) return;
+    const timer = setTimeout(close, shownMs);
+    return () => clearTimeout(timer);
+  }, [shownMs]);
+
+  return (
+    <ScrollView contentContainerStyle={styles.sheet}>
+      {saving.status === "saving" && <ActivityIndicator size="large" />}
+      <Text accessibilityRole="header" style={[body, styles.bold, { fontSize: 24 * fontScale }]}>
+        {headline}
+      </Text>
+      {detail !== "" && <Text style={body}>{detail}</Text>}
+      <Pressable
+        accessibilityRole="button"
+        onPress={() => close()}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      >
+        <Text style={[body, styles.bold]}>Close</Text>
+      </Pressable>
+    </ScrollView>
+  );
+}
+
+// The app's theme would bring Paper and its native modules along, so this wears the system's look.
+const styles = StyleSheet.create({
+  sheet: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 16, padding: 32 },
+  text: { color: PlatformColor("label"), textAlign: "center" },
+  bold: { fontWeight: "700" },
+  button: {
+    minHeight: 48,
+    justifyContent: "center",
+    paddingHorizontal: 32,
+    borderRadius: 10,
+    backgroundColor: PlatformColor("secondarySystemFill"),
+  },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,56 @@
+import { randomUUID } from "expo-crypto";
+import type { InitialProps } from "expo-share-extension";
+import pTimeout from "p-timeout";
+import { z } from "zod";
+
+import { UserError } from "@/src/data/userError";
+import { decodePage } from "@/src/services/intake/decodeText";
+import { fetchPage } from "@/src/services/intake/fetchPage";
+import { writeToInbox } from "@/src/services/intake/inbox/inboxFiles";
+import { readShare, type SharedPage } from "@/src/services/intake/inbox/sharedContent";
+import { parseLink } from "@/src/services/intake/link";
+import { readPage } from "@/src/services/intake/page/readPage";
+
+/** What plugins/safariPage.js sends. */
+const safariPageSchema = z.object({ url: z.string(), html: z.string().optional() }).optional();
+
+/** The listener is waiting, and the app can get a slow page later. */
+const FETCH_LIMIT_MS = 5000;
+/** Parsing more could pass the share sheet's memory limit. */
+const MAX_PAGE_BYTES = 2_000_000;
+
+/**
+ * The work of the iOS share sheet. The share is in the inbox before anything slow or large begins,
+ * so if the sheet is killed, or the page can't be read here, the link is left "pending" for the app.
+ */
+export async function saveShare(input: InitialProps): Promise<"ready" | "pending"> {
+  const safariPage = safariPageSchema.parse(input.preprocessingResults);
+  const shared = sharedText(input.text, safariPage?.url ?? input.url);
+  const share = readShare(shared);
+  const entry = { sharedAt: Date.now(), id: randomUUID() };
+  writeToInbox(entry, "share", shared);
+  if (share.kind === "text") return "ready";
+  try {
+    const html = safariPage?.html ?? (await fetchHtml(share.url));
+    if (html === null) return "pending";
+    const page: SharedPage = { url: share.url, ...readPage(html) };
+    writeToInbox(entry, "page", JSON.stringify(page));
+    return "ready";
+  } catch {
+    // The app tries again, and puts the reason on the item if it fails too.
+    return "pending";
+  }
+}
+
+/** Joins the two as Android's apps do, so that one rule tells a link from text on both systems. */
+function sharedText(text: string | undefined, url: string | undefined): string {
+  if (text !== undefined) return url === undefined ? text : `${text}\n${url}`;
+  if (url !== undefined) return parseLink(url);
+  throw new UserError("Only a link or text can be shared. For a file, use Import file in the app.");
+}
+
+/** Null for what is left to the app: a PDF, a text file or a very large page. */
+async function fetchHtml(url: string): Promise<string | null> {
+  const { kind, bytes, charset } = await pTimeout(fetchPage(url), { milliseconds: FETCH_LIMIT_MS });
+  return kind === "web" && bytes.length <= MAX_PAGE_BYTES ? decodePage(bytes, charset) : null;
+}
