@@ -23,6 +23,8 @@ function project(platform, testMatch) {
     setupFilesAfterEnv: ["<rootDir>/test-support/sqlite/jestSetup.ts"],
     moduleNameMapper: {
       "^unpdf/pdfjs$": "<rootDir>/node_modules/unpdf/dist/pdfjs.mjs",
+      "/ExponentSpeech$": "<rootDir>/test-support/phone/expoSpeech.ts",
+      "/NativeTrackPlayer$": "<rootDir>/test-support/phone/trackPlayer.ts",
       "^@/(.*)$": "<rootDir>/$1",
     },
     transform: { "\\.mjs$": "babel-jest" },

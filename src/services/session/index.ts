@@ -35,10 +35,12 @@ function applyWanted(): Promise<void> {
 /** All calls made while one update is under way share the next, which shows the last of them. */
 function update(nowPlaying: NowPlaying | null): Promise<void> {
   wanted = nowPlaying;
-  return (nextUpdate ??= inTurn(() => {
+  nextUpdate ??= inTurn(() => {
     nextUpdate = null;
-    return pTimeout(applyWanted(), { milliseconds: UPDATE_LIMIT_MS });
-  }));
+    return applyWanted();
+  });
+  // Only the caller's wait is bounded: a slow update must not be overtaken by the next.
+  return pTimeout(nextUpdate, { milliseconds: UPDATE_LIMIT_MS });
 }
 
 /** Our own pauses are told too, and late, so only the track's state now shows that it was not us. */

@@ -1,0 +1,247 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { AppRegistry, Platform } from "react-native";
+
+import { mediaSession, registerPlaybackService } from "@/src/services/session";
+import { phone } from "@/test-support/phone";
+
+const { session, settle } = phone;
+const ios = Platform.OS === "ios";
+const TIDES = {
+  itemId: "tides",
+  title: "Tides",
+  source: "example.org",
+  elapsedSeconds: 40,
+  totalSeconds: 600,
+  playing: true,
+};
+const MOON = { itemId: "moon", title: "Moon", elapsedSeconds: 0, totalSeconds: 90 };
+let events;
+
+async function show(changes = {}) {
+  await mediaSession.show({ ...TIDES, ...changes });
+  await settle();
+}
+
+async function eventsOf(action) {
+  events = [];
+  action();
+  await settle();
+  return events;
+}
+
+const about = (seconds) => expect.closeTo(seconds, 1);
+const silentFiles = () => new Directory(Paths.cache, "silence").list();
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.restoreAllMocks();
+  await phone.reset();
+  events = [];
+  mediaSession.listen((event) => events.push(event));
+});
+
+// First, since the native player is set up once.
+test("a session that could not be set up is tried again", async () => {
+  session.failing = "setupPlayer";
+  await expect(show()).rejects.toThrow();
+  session.failing = null;
+  await show();
+  expect(phone.lockScreen().playing).toBe(true);
+});
+
+describe("the lock screen", () => {
+  test("shows the title, the source and the item's own times", async () => {
+    await show();
+    expect(phone.lockScreen()).toEqual({
+      title: "Tides",
+      source: "example.org",
+      elapsed: 40,
+      duration: about(600),
+      playing: true,
+    });
+    expect(session).toMatchObject({ holdsAudio: true, wakeLock: !ios });
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test("costs a sentence one question, and a seek only once it has drifted", async () => {
+    await show();
+    const write = jest.spyOn(File.prototype, "write");
+    session.calls = [];
+    phone.playTrackFor(6);
+    await show({ elapsedSeconds: 45 });
+    expect(session.calls).toEqual(["getProgress"]);
+    phone.playTrackFor(9);
+    await show({ elapsedSeconds: 50 });
+    expect(phone.lockScreen().elapsed).toBe(50);
+    expect(write).not.toHaveBeenCalled();
+  });
+
+  test("follows five quick changes of speed with one new track", async () => {
+    await show();
+    const write = jest.spyOn(File.prototype, "write");
+    const rates = [1.1, 1.2, 1.3, 1.4, 1.5];
+    await Promise.all(
+      rates.map((rate) => show({ elapsedSeconds: 60 / rate, totalSeconds: 600 / rate })),
+    );
+    expect(phone.lockScreen()).toMatchObject({ elapsed: 40, duration: about(400) });
+    expect(write).toHaveBeenCalledTimes(1);
+    expect(silentFiles()).toHaveLength(1);
+  });
+
+  test.each([90, 600])("stays up into a next item of %d s", async (totalSeconds) => {
+    await show();
+    session.calls = [];
+    await show({ ...MOON, totalSeconds });
+    expect(phone.lockScreen()).toMatchObject({ title: "Moon", elapsed: 0, playing: true });
+    expect(session.calls).not.toContain("pause");
+    expect(session.queue).toHaveLength(1);
+    expect(events).toEqual([]);
+  });
+
+  test("shows the longest item to scale", async () => {
+    await show({ elapsedSeconds: 20_000, totalSeconds: 80_000 });
+    expect(phone.lockScreen()).toMatchObject({ elapsed: 2700, duration: about(10_800) });
+    expect(await eventsOf(() => phone.scrub(0.5))).toEqual([
+      { type: "scrub", fraction: about(0.5) },
+    ]);
+  });
+
+  test("plays on when the speech outlasts its estimate", async () => {
+    await show({ elapsedSeconds: 595 });
+    expect(await eventsOf(() => phone.playTrackFor(30))).toEqual([]);
+    expect(phone.lockScreen().playing).toBe(true);
+  });
+
+  test("gets its track back after the system has emptied the cache", async () => {
+    await show();
+    new Directory(Paths.cache, "silence").delete();
+    await eventsOf(() => session.onTrackChanged());
+    await show();
+    expect(phone.lockScreen()).toMatchObject({ duration: about(600), elapsed: 40, playing: true });
+  });
+
+  test("is cleared on release, with the audio and the wake lock", async () => {
+    await show();
+    await mediaSession.release();
+    await settle();
+    expect(phone.lockScreen()).toBeNull();
+    expect(session).toMatchObject({ holdsAudio: false, wakeLock: false });
+    expect(events).toEqual([]);
+  });
+
+  test("rejects within seconds if the player hangs, and catches up when it answers", async () => {
+    session.hanging = "add";
+    const outcome = expect(show()).rejects.toThrow();
+    await jest.advanceTimersByTimeAsync(3000);
+    await outcome;
+    const later = show(MOON);
+    session.answerAtLast();
+    await later;
+    expect(phone.lockScreen()).toMatchObject({ title: "Moon", playing: true });
+  });
+});
+
+describe("while paused", () => {
+  test("the controls stay, and the wake lock goes", async () => {
+    await show();
+    await show({ playing: false });
+    expect(phone.lockScreen()).toMatchObject({ title: "Tides", playing: false });
+    expect(session.wakeLock).toBe(false);
+  });
+
+  test("moving on leaves another app its audio, and playing takes it back", async () => {
+    await show();
+    await eventsOf(phone.playOtherApp);
+    await show({ playing: false, elapsedSeconds: 55 });
+    await show({ ...MOON, playing: false });
+    expect(session.holdsAudio).toBe(false);
+    expect(phone.lockScreen().title).toBe("Moon");
+    expect(await eventsOf(() => phone.scrub(0.5))).toEqual([
+      { type: "scrub", fraction: about(0.5) },
+    ]);
+
+    await show(MOON);
+    expect(session.holdsAudio).toBe(true);
+    expect(phone.lockScreen()).toMatchObject({ elapsed: 0, duration: about(90), playing: true });
+  });
+
+  test("a headset's button still plays after a skip", async () => {
+    await show();
+    await show({ playing: false });
+    await show({ playing: false, elapsedSeconds: 55 });
+    expect(await eventsOf(() => phone.pressKey("toggle"))).toEqual([
+      { type: ios ? "play" : "toggle" },
+    ]);
+  });
+});
+
+describe("events", () => {
+  beforeEach(() => show());
+
+  test.each([
+    ["play", { type: "play" }],
+    ["pause", { type: "pause" }],
+    ["stop", { type: "stop" }],
+    ["forward", { type: "skip", seconds: 15 }],
+    ["back", { type: "skip", seconds: -15 }],
+  ])("the %s button", async (button, event) => {
+    expect(await eventsOf(() => phone.press(button))).toEqual([event]);
+  });
+
+  test.each([
+    ["forward", 15],
+    ["next", 15],
+    ["back", -15],
+    ["previous", -15],
+  ])("a headset's %s key", async (key, seconds) => {
+    expect(await eventsOf(() => phone.pressKey(key))).toEqual([{ type: "skip", seconds }]);
+  });
+
+  test.each([
+    ["a call", () => phone.beginCall()],
+    ["a call told before the track stops", () => phone.beginCall({ trackFirst: false })],
+    ["a navigation prompt", phone.beginPrompt],
+  ])("%s interrupts, and its end is the signal to resume", async (_, begin) => {
+    expect(await eventsOf(begin)).toEqual([{ type: "interrupted", permanent: false }]);
+    await show({ playing: false });
+    await eventsOf(phone.endCall);
+    expect(events).toEqual([{ type: "interruptionEnded" }]);
+    await show();
+    expect(phone.lockScreen().playing).toBe(true);
+  });
+
+  test("a call that ends without the signal is permanent", async () => {
+    await eventsOf(phone.beginCall);
+    expect(await eventsOf(() => phone.endCall({ resume: false }))).toEqual([
+      { type: "interrupted", permanent: true },
+    ]);
+  });
+
+  test("unplugging silences, also right after a pause of our own", async () => {
+    await show({ playing: false });
+    await show();
+    expect(await eventsOf(phone.unplugHeadphones)).toEqual([{ type: "silenced" }]);
+  });
+
+  test("unplugging during a call is told on Android; iOS gives no sign of it", async () => {
+    await eventsOf(phone.beginCall);
+    await show({ playing: false });
+    expect(await eventsOf(phone.unplugHeadphones)).toEqual(ios ? [] : [{ type: "silenced" }]);
+  });
+
+  test("our own pauses, told late, are not taken for the system's", async () => {
+    session.events.hold();
+    for (const playing of [false, true, false, true]) await show({ playing });
+    expect(await eventsOf(() => session.events.release())).toEqual([]);
+  });
+});
+
+test("Android's background task never ends, so that timers keep running", async () => {
+  const register = jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation();
+  registerPlaybackService();
+  const ended = jest.fn();
+  for (const [, task] of register.mock.calls) void task()().then(ended);
+  await jest.runAllTimersAsync();
+  expect(register).toHaveBeenCalledTimes(ios ? 0 : 1);
+  expect(ended).not.toHaveBeenCalled();
+});
