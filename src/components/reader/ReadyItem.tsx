@@ -14,7 +14,7 @@ import { useReaderControls } from "@/src/hooks/useReaderControls";
 import { useSummaryState } from "@/src/hooks/useSummary";
 
 const NO_SUMMARIES =
-  "No 10-minute version: summaries are made only on the device, and this one does not support them.";
+  "Summaries are not available on this device: it has no supported language model.";
 
 /** The text above the player, or beside it on a screen that is wide and low. */
 export function ReadyItem({ place }: { place: Place }): ReactElement {

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useRef, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { scrollerProps } from "@/src/components/reader/pageProps";
@@ -30,7 +30,6 @@ export function SentenceList(props: Props): ReactElement {
   const { playing, following } = controls;
   const { index, tickStart, tickEnd } = place.sentence;
   const { rate } = useSettings();
-  const handOnPage = useRef(false);
 
   const firstIndex = sentences[0]?.index ?? 0;
   const rows = useMemo<Row[]>(
@@ -42,18 +41,21 @@ export function SentenceList(props: Props): ReactElement {
   // The first sentence is shown under the heading, from the very top.
   const [openingRow] = useState(openingIndex === 0 ? 0 : rowOf(openingIndex));
 
-  const followProps = useFollowScroll<Row>({
+  const { listProps, onHand } = useFollowScroll<Row>({
     row: following ? (index === 0 && !playing ? rowOf(-1) : rowOf(index)) : null,
     speakingMs: playing ? ticksToSeconds(tickEnd - tickStart, rate) * 1000 : null,
     openingRow,
     onOutOfReach: window.reopen,
-    onMove: () => (handOnPage.current = false),
+    onScroll(offset, byHand) {
+      if (byHand) controls.setFollowing(false);
+      onHeadingInView(firstIndex === 0 && offset < size.target);
+    },
   });
 
   return (
     <FlashList
-      {...followProps}
-      {...scrollerProps(() => (handOnPage.current = true))}
+      {...listProps}
+      {...scrollerProps(onHand)}
       data={rows}
       keyExtractor={keyOf}
       getItemType={typeOf}
@@ -70,11 +72,6 @@ export function SentenceList(props: Props): ReactElement {
           />
         )
       }
-      onScroll={({ nativeEvent }) => {
-        if (handOnPage.current) controls.setFollowing(false);
-        handOnPage.current = false;
-        onHeadingInView(firstIndex === 0 && nativeEvent.contentOffset.y < size.target);
-      }}
       onStartReached={following ? undefined : window.growBack}
       onStartReachedThreshold={1}
       onEndReached={window.growOn}

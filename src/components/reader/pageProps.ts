@@ -1,7 +1,9 @@
 import type { PressableProps, ScrollViewProps } from "react-native";
 
 /** Calls `onHand` when the listener does something that may scroll the page. */
-export function scrollerProps(onHand: () => void): ScrollViewProps {
+export function scrollerProps(
+  onHand: () => void,
+): Pick<ScrollViewProps, "onScrollBeginDrag" | "scrollsToTop"> {
   return { onScrollBeginDrag: onHand, scrollsToTop: false };
 }
 

@@ -19,27 +19,30 @@ interface Options {
   openingRow: number;
   /** The row cannot be scrolled to: the list has to be opened anew around it. */
   onOutOfReach: () => void;
-  /** The list is about to scroll by itself. */
-  onMove: () => void;
+  onScroll: (offset: number, byHand: boolean) => void;
 }
 
 type ListProps<Row> = Pick<
   FlashListProps<Row>,
-  "initialScrollIndex" | "initialScrollIndexParams" | "onCommitLayoutEffect"
+  "initialScrollIndex" | "initialScrollIndexParams" | "onCommitLayoutEffect" | "onScroll"
 > & { ref: (list: FlashListRef<Row> | null) => void };
 
 /**
  * Keeps a row of a FlashList at rest in view. It aims again after every layout, as rows are measured
  * and the page is resized. `scrollToIndex` is not used: it jumps before it animates.
  */
-export function useFollowScroll<Row>(options: Options): ListProps<Row> {
-  const { row, speakingMs, openingRow, onOutOfReach, onMove } = options;
+export function useFollowScroll<Row>(options: Options): {
+  listProps: ListProps<Row>;
+  onHand: () => void;
+} {
+  const { row, speakingMs, openingRow, onOutOfReach, onScroll } = options;
   const [list, setList] = useState<FlashListRef<Row> | null>(null);
   const inFront = useInFront();
   const animate = useAppTheme().animation.scale > 0 && inFront;
   const laidOut = useRef(false);
   const aimedAt = useRef<number | null>(null);
   const heard = useRef(0);
+  const handOnPage = useRef(false);
 
   function aim(animated: boolean): void {
     if (!list || row === null) {
@@ -50,7 +53,7 @@ export function useFollowScroll<Row>(options: Options): ListProps<Row> {
     const offset = offsetOf(list, row, heard.current);
     if (offset === aimedAt.current) return;
     aimedAt.current = offset;
-    onMove();
+    handOnPage.current = false;
     list.scrollToOffset({ offset, animated });
   }
 
@@ -70,7 +73,7 @@ export function useFollowScroll<Row>(options: Options): ListProps<Row> {
 
   useEffect(() => aimAgain(), [row]);
 
-  return {
+  const listProps: ListProps<Row> = {
     ref: setList,
     initialScrollIndex: openingRow > 0 ? openingRow : undefined,
     initialScrollIndexParams: list && openingParams(list, openingRow, row ?? openingRow),
@@ -78,7 +81,12 @@ export function useFollowScroll<Row>(options: Options): ListProps<Row> {
       aim(animate && laidOut.current);
       laidOut.current = true;
     },
+    onScroll({ nativeEvent }) {
+      onScroll(nativeEvent.contentOffset.y, handOnPage.current);
+      handOnPage.current = false;
+    },
   };
+  return { listProps, onHand: () => (handOnPage.current = true) };
 }
 
 function isInReach<Row>(list: FlashListRef<Row>, row: number): boolean {

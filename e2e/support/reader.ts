@@ -1,0 +1,40 @@
+import type { Page } from "@playwright/test";
+
+import { expect, openApp, openItem, pasteItem } from "./app";
+
+const TAILS = [
+  "is short.",
+  "runs on for a little while, as most of them do.",
+  "takes its time, wanders through a clause or two, and only then comes to the point that it set out to make.",
+];
+
+/** English sentences of uneven length that name their own index: "Line 0 is short." */
+export function numberedText(count: number, tails = TAILS) {
+  const line = (index: number) =>
+    `Line ${index} ${tails[(index * index + (index >> 2)) % tails.length]}`;
+  return Array.from({ length: count }, (_, i) => line(i) + (i % 5 === 4 ? "\n\n" : " ")).join("");
+}
+
+export function sentence(page: Page, index: number) {
+  return page.getByTestId(new RegExp(`^sentence-${index}(-current)?$`));
+}
+
+export function current(page: Page) {
+  return page.getByTestId(/^sentence-\d+-current$/);
+}
+
+export async function currentIndex(page: Page) {
+  return Number((await current(page).getAttribute("data-testid"))?.split("-")[1]);
+}
+
+export async function expectCurrent(page: Page, index: number) {
+  await expect(page.getByTestId(`sentence-${index}-current`)).toBeInViewport({ ratio: 0.99 });
+}
+
+/** Launches the app, saves `text` and opens it in the Reader. */
+export async function readText(page: Page, text: string, title = "Field notes") {
+  await openApp(page);
+  await pasteItem(page, text, title);
+  await openItem(page, title);
+  await expect(current(page)).toBeVisible();
+}
