@@ -1,34 +1,44 @@
 import type { Sentence } from "@/src/data/model";
 import { UserError } from "@/src/data/userError";
-import { MAX_CHARS } from "@/src/text/limits";
+import { withLanguages } from "@/src/text/language";
+import { MAX_CHARS, tooLongError } from "@/src/text/limits";
 import type { Paragraph } from "@/src/text/paragraph";
+import { splitParagraph, type Piece } from "@/src/text/splitParagraph";
 import { TICKS_PER_CHAR } from "@/src/text/timeline";
 
+/**
+ * Works only as far as it is pulled, so a caller that awaits between pulls keeps the thread free.
+ * Throws a UserError once the text passes the limit, or at the end if there was none.
+ */
 export function* sentencesOf(paragraphs: Iterable<Paragraph>): Iterable<Sentence> {
-  let index = 0;
-  let offset = 0;
-  let tick = 0;
-  for (const paragraph of paragraphs) {
-    if (offset + paragraph.text.length > MAX_CHARS) {
-      throw new UserError("This text is too long. The limit is 500,000 characters.");
+  let last: Sentence | null = null;
+  for (const [{ text, spoken, start, charStart }, language] of withLanguages(
+    piecesOf(paragraphs),
+  )) {
+    let index = 0;
+    let tickStart = 0;
+    if (last !== null) {
+      // The space after a sentence is part of its span, so that ticks cover every character.
+      last.tickEnd = last.tickStart + (charStart - last.charStart) * TICKS_PER_CHAR[last.language];
+      index = last.index + 1;
+      tickStart = last.tickEnd;
+      yield last;
     }
-    for (const match of paragraph.text.matchAll(/\S.{0,298}?(?:[。！？]|[.!?](?=\s)|$)|.{300}/g)) {
-      const text = match[0];
-      const language = /[ぁ-ヿ一-鿿]/.test(text) ? "ja" : "en";
-      const tickStart = tick;
-      tick += text.length * TICKS_PER_CHAR[language];
-      yield {
-        index: index++,
-        text,
-        spoken: text,
-        language,
-        startsParagraph: match.index === 0,
-        charStart: offset + match.index,
-        tickStart,
-        tickEnd: tick,
-      };
+    const tickEnd = tickStart + text.length * TICKS_PER_CHAR[language];
+    const startsParagraph = start === 0;
+    last = { index, text, spoken, language, startsParagraph, charStart, tickStart, tickEnd };
+  }
+  if (last === null) throw new UserError("There is no text to read.");
+  yield last;
+}
+
+function* piecesOf(paragraphs: Iterable<Paragraph>): Iterable<Piece & { charStart: number }> {
+  let offset = 0;
+  for (const paragraph of paragraphs) {
+    if (offset + paragraph.text.length > MAX_CHARS) throw tooLongError();
+    for (const { text, spoken, start } of splitParagraph(paragraph)) {
+      yield { text, spoken, start, charStart: offset + start };
     }
     offset += paragraph.text.length + 1;
   }
-  if (index === 0) throw new UserError("There is no text to read.");
 }

@@ -1,4 +1,26 @@
+import { wholeCharacterEnd } from "@/src/text/characters";
+import { paragraphsOf } from "@/src/text/plainText";
+import { splitParagraph } from "@/src/text/splitParagraph";
+
+const MAX_TITLE_CHARS = 80;
+/** Room for a legend or a few rules before the first words. */
+const HEAD_CHARS = 4000;
+
+/** The first sentence that has words, else the first at all; "" if there is no text. */
 export function suggestTitle(raw: string): string {
-  const line = /\S.{0,80}/.exec(raw)?.[0].trim() ?? "";
-  return line.length > 80 ? `${line.slice(0, 79)}…` : line;
+  let first = "";
+  for (const paragraph of paragraphsOf(raw.trimStart().slice(0, HEAD_CHARS))) {
+    for (const { text, spoken } of splitParagraph(paragraph)) {
+      if (spoken !== "") return shorten(text);
+      first ||= text;
+    }
+  }
+  return shorten(first);
+}
+
+function shorten(text: string): string {
+  if (text.length <= MAX_TITLE_CHARS) return text;
+  const space = text.lastIndexOf(" ", MAX_TITLE_CHARS - 1);
+  const end = space > MAX_TITLE_CHARS / 2 ? space : wholeCharacterEnd(text, MAX_TITLE_CHARS - 1);
+  return `${text.slice(0, end)}…`;
 }

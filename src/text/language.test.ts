@@ -1,0 +1,23 @@
+import { read } from "@/test-support/text";
+
+import { Tally } from "./tally";
+
+test.each([
+  ["新しいiPhoneを買った。It works well enough for me.\n値段は高かった。", "ja en ja", "mixed"],
+  ["GitHubでPull Requestを出した。OK。次へ進む。", "ja ja ja", "ja"],
+  ["送った。OK. 次へ進む。", "ja ja ja", "ja"],
+  ["Google Cloud Platform\n2024\n使い方を説明する。\n* * *", "ja ja ja ja", "ja"],
+  ["彼は I have a dream that one day と言った。", "ja", "ja"],
+  ["使うのは npm install", "ja", "ja"],
+  ["詳しくは次を見る。\nhttps://example.com/a-b", "ja ja", "ja"],
+  ["The word 寿司 means a dish of rice. OK.", "en en", "en"],
+  ["Good morning. おはよう。", "en ja", "mixed"],
+  ["終わり。\n\nResults\n\nSales rose in May.", "ja en en", "mixed"],
+  ["12345", "en", "en"],
+])("%j is %s", (raw, languages, itemLanguage) => {
+  const sentences = read(raw);
+  const tally = new Tally();
+  sentences.forEach((sentence) => tally.add(sentence));
+  expect(sentences.map((sentence) => sentence.language).join(" ")).toBe(languages);
+  expect(tally.language).toBe(itemLanguage);
+});

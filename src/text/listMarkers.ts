@@ -1,0 +1,36 @@
+import { SENTENCE_OPENERS } from "@/src/text/englishWords";
+
+export const BULLETS = "•◦‣⁃▪●■・";
+
+/** A bullet, or a label such as "2.", "2.1.", "b)", "(iv)" or "２．", or both. */
+const MARKER = new RegExp(
+  `^(?:([${BULLETS}]) ?|[-*+–] |#{1,6} )?` +
+    "(?:(\\(?)(\\d{1,3}(?:\\.\\d{1,2}){0,3}|[A-Za-z]|[ivx]{2,4}|[IVX]{2,4})(\\.\\)|[.)]) |[0-9０-９]{1,3}．)?",
+);
+const FIRST_ITEM_AFTER_COLON = /: (?:1|a)(?:\.\)|[.)]) [A-Z]/;
+
+/** The length of the marker that `text` starts with, or 0. */
+export function markerLength(text: string): number {
+  return MARKER.exec(text)?.[0].length ?? 0;
+}
+
+/** Where the next item starts in a list that is written on one line, or -1. */
+export function nextItemStart(text: string): number {
+  const [, bullet, opening, label, closing] = MARKER.exec(text) ?? [];
+  if (bullet !== undefined) return text.indexOf(` ${bullet}`);
+  if (label === undefined) {
+    const colon = text.includes(": ") ? text.search(FIRST_ITEM_AFTER_COLON) : -1;
+    return colon < 0 ? -1 : colon + 1;
+  }
+  const nextMarker = ` ${opening}${labelAfter(label)}${closing} `;
+  const start = text.indexOf(nextMarker);
+  const firstWord = /^[A-Z][a-z]*/.exec(text.slice(start + nextMarker.length))?.[0];
+  if (firstWord === undefined) return -1;
+  const mayBeInitial = closing === "." && /[A-Z]/.test(label);
+  return mayBeInitial && !SENTENCE_OPENERS.has(firstWord) ? -1 : start;
+}
+
+function labelAfter(label: string): string {
+  if (/\d/.test(label)) return label.replace(/\d+$/, (number) => String(Number(number) + 1));
+  return String.fromCharCode(label.charCodeAt(0) + 1);
+}

@@ -1,0 +1,82 @@
+import { paragraphsOf } from "./plainText";
+
+const texts = (raw: string) => [...paragraphsOf(raw)].map((paragraph) => paragraph.text);
+
+test.each(["\n", "\r\n", "\r", "\u2028", "\u0085", "\f"])("%j ends a line", (end) => {
+  const raw = ["買い物リスト", "", "", "牛乳を買う", "卵を買う", ""].join(end);
+  expect(texts(raw)).toEqual(["買い物リスト", "牛乳を買う", "卵を買う"]);
+});
+
+test("invisible characters go, and gaps become one space", () => {
+  const raw = "\ufeff  har\xadbour\u200b\0 \t wall\xa0\u202egate\u200d \n\u200b\n";
+  expect(texts(raw)).toEqual(["harbour wall gate"]);
+});
+
+test("an emoji keeps its joiners", () => {
+  expect(texts("👨‍👩‍👧 ❤️‍🔥")).toEqual(["👨‍👩‍👧 ❤️‍🔥"]);
+});
+
+test.each([
+  [
+    "wrapped prose",
+    "The ferry left the harbour a little after noon and reached the\nisland before the rain began. Nobody had told the captain about\nMary, who waited there with her two brothers and a sleepy dog.\nThey all went home.",
+  ],
+  ["a wrap before a name", "The first boat of the season was built by old Captain\nHale in 1921."],
+  ["a wrap after a title", "We asked Mr.\nHale."],
+  ["a wrap before a number", "The whole story of the wreck is told on page\n12. Then it moves on."],
+  ["a narrow column", "It was a long\nwait for\nnothing much."],
+])("%s is joined", (_, raw) => {
+  expect(texts(raw)).toEqual([raw.replaceAll("\n", " ")]);
+});
+
+test("a word wrapped at its hyphen gets no space", () => {
+  expect(texts("The captain of the ferry was a well-\nknown man.")).toEqual([
+    "The captain of the ferry was a well-known man.",
+  ]);
+});
+
+test.each([
+  ["a heading", "Results\nThe ferry left the harbour a little after noon."],
+  ["a long heading", "How the Harbour Lost Its Ferry and Won It Back\nIt began in May."],
+  ["a marked heading", "# what we found out about the ferry and the\nboats of the island."],
+  ["an underlined heading", "The ferry and the other boats of the island\n==========\nwait here."],
+  [
+    "list items",
+    "You will need these things for the crossing:\n- a coat\n- a map\n1. nets\n2. ropes",
+  ],
+  ["a bare list", "nets\nspare ropes\nbread, tea\nThen go."],
+  ["a letter", "Dear Ann,\nThe boat is ready.\nYours,\nTom"],
+  [
+    "headlines",
+    "Ferry service resumes after the winter storms\nCouncil votes to repair the old harbour wall\nFishing fleet lands its best catch in years",
+  ],
+  [
+    "a paragraph on each line",
+    "The ferry left the harbour a little after noon.\nNobody on board had thought to bring a coat.",
+  ],
+  [
+    "Japanese",
+    "船は昼過ぎに港を出て、雨が降り出す前には島に着いたのだが、乗客は誰ひとりとして\nコートを持っていなかった。",
+  ],
+])("%s keeps its lines", (_, raw) => {
+  expect(texts(raw)).toEqual(raw.split("\n"));
+});
+
+test("a wrapped list item is joined, and ends at the next item", () => {
+  const raw = "1. Mend the nets that were torn in the storm\n   last week\n2. Coil the ropes";
+  expect(texts(raw)).toEqual([
+    "1. Mend the nets that were torn in the storm last week",
+    "2. Coil the ropes",
+  ]);
+});
+
+test.each([
+  [
+    "wrapped lines",
+    "The ferry left the harbour a little after noon and\nreached the island before the rain began to fall.\n",
+  ],
+  ["ruby on one line", "薔薇《ばら》が咲く。"],
+])("a book of %s with no blank line still comes in steps", (_, unit) => {
+  const lengths = texts(unit.repeat(5000)).map((text) => text.length);
+  expect(Math.max(...lengths)).toBeLessThan(11_000);
+});
