@@ -11,6 +11,7 @@ const TRANSFORMED = [
   "p-timeout",
   "yocto-queue",
   "unpdf",
+  "@exodus/bytes",
 ];
 
 function project(platform, testMatch) {
@@ -22,12 +23,14 @@ function project(platform, testMatch) {
     setupFiles: ["<rootDir>/test-support/setup.ts"],
     setupFilesAfterEnv: ["<rootDir>/test-support/sqlite/jestSetup.ts"],
     moduleNameMapper: {
-      "^unpdf/pdfjs$": "<rootDir>/node_modules/unpdf/dist/pdfjs.mjs",
       "/ExponentSpeech$": "<rootDir>/test-support/phone/expoSpeech.ts",
       "/NativeTrackPlayer$": "<rootDir>/test-support/phone/trackPlayer.ts",
       "^@/(.*)$": "<rootDir>/$1",
     },
-    transform: { "\\.mjs$": "babel-jest" },
+    transform: {
+      "pdfjs\\.mjs$": "<rootDir>/test-support/pdfjsTransform.js",
+      "\\.mjs$": "babel-jest",
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED.join("|")}))`,
       "/node_modules/react-native-reanimated/plugin/",

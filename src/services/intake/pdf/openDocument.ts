@@ -1,5 +1,12 @@
-import { getResolvedPDFJS } from "unpdf";
-import type { PDFDocumentLoadingTask } from "unpdf/pdfjs";
+import { TextDecoder } from "@exodus/bytes/encoding.js";
+
+// By path, since unpdf exports its pdf.js only to `import()`, which a browser turns into a download.
+import {
+  getDocument,
+  PDFWorker,
+  VerbosityLevel,
+  type PDFDocumentLoadingTask,
+} from "@/node_modules/unpdf/dist/pdfjs.mjs";
 
 import japaneseCMaps from "./cmaps/japanese.json";
 
@@ -38,8 +45,9 @@ declare const pdfjsWorker: {
 };
 
 /** The caller destroys the task. The bytes are neither copied nor changed. */
-export async function openDocument(bytes: Uint8Array): Promise<PDFDocumentLoadingTask> {
-  const { getDocument, PDFWorker, VerbosityLevel } = await getResolvedPDFJS();
+export function openDocument(bytes: Uint8Array): PDFDocumentLoadingTask {
+  // Titles are in UTF-16, and Expo's decoder knows only UTF-8.
+  globalThis.TextDecoder = TextDecoder;
   // Warnings quote the file. At this level nothing is logged.
   const verbosity = VerbosityLevel.ERRORS;
   const port = new SharedMemoryPort();

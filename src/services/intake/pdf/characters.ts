@@ -1,0 +1,75 @@
+import { hasJapanese } from "@/src/text/language";
+
+/** Kangxi radicals, the forms for vertical writing, and ligatures. NFKC on all text would flatten ！ and （. */
+const GLYPH_FORMS = /[\u2e80-\u2fdf\ufe10-\ufe19\ufe30-\ufe48\ufb00-\ufb06]/g;
+/** Pairs of a form and its character, where NFKC gives none, or not the one used in Japan. */
+const EXCEPTIONS =
+  "⺟母⺠民⻁虎⻄西⻆角⻑長⻘青⻝食⻣骨⻤鬼⻨麦⻩黄⻫斉⻭歯⻯竜⻲亀⼾戸⾭青⿈黄⿊黒︙…︰‥";
+const FULL_WIDTH_OFFSET = 0xfee0;
+
+/** TeX draws an accent, and then the letter under it. */
+const LOOSE_ACCENT = /([´¨¸˜])([aceinouyıACEINOU])/g;
+/** Word's bullets come from symbol fonts, as private characters. */
+const OTHER_BULLET = /^[\ue000-\uf8ff\u0080-\u009f◆◇○□▶►▸➢➤✓✔❖∙·]\s*/;
+const UNREADABLE = /[\p{Cc}\p{Co}\p{Cn}\p{Cs}\ufffd]/gu;
+/** The dots that lead to a page number in a table of contents. */
+const LEADER = /(?:[.·] ?){6,}/g;
+
+function plainForm(form: string): string {
+  const at = EXCEPTIONS.indexOf(form);
+  if (at >= 0) return EXCEPTIONS.charAt(at + 1);
+  return form
+    .normalize("NFKC")
+    .replace(/[!-@[-_{}]/, (mark) => String.fromCharCode(mark.charCodeAt(0) + FULL_WIDTH_OFFSET));
+}
+
+/** Justified Japanese has gaps between its characters, which pdf.js takes for spaces. */
+function closeUp(text: string): string {
+  return text.replace(/ +/g, (spaces, at: number) => {
+    const [before, after] = [text.charAt(at - 1), text.charAt(at + spaces.length)];
+    return hasJapanese(before) && hasJapanese(after) ? "" : " ";
+  });
+}
+
+/** Turns the glyphs that a font draws back into the characters that were typed. */
+export function mendGlyphs(text: string): string {
+  return text.replace(GLYPH_FORMS, plainForm);
+}
+
+export function tidyLine(text: string): string {
+  const clean = text
+    .replace(LOOSE_ACCENT, (_, accent: string, letter: string) =>
+      letter.replace("ı", "i").concat(accent.normalize("NFKD").trim()),
+    )
+    .replace(OTHER_BULLET, "• ")
+    .replace(UNREADABLE, "")
+    .replace(LEADER, " ");
+  return closeUp(clean).normalize("NFC").trim();
+}
+
+function count(text: string, pattern: RegExp): number {
+  return text.length - text.replace(pattern, "").length;
+}
+
+/** Glyph numbers taken for characters leap between unrelated alphabets. */
+function countLeaps(text: string): number {
+  let leaps = 0;
+  for (const [word] of text.matchAll(/[\u0250-\u1dff]{2,}/g)) {
+    for (let i = 1; i < word.length; i++) {
+      if (word.charCodeAt(i) >> 7 !== word.charCodeAt(i - 1) >> 7) leaps++;
+    }
+  }
+  return leaps;
+}
+
+/** Whether the fonts fail to say which characters they draw, so that the text is nonsense. */
+export function isGarbled(raw: string): boolean {
+  const text = raw.replace(/[ .\d_-]+/g, "");
+  const strange = count(text, UNREADABLE) + count(text, /[\u00a1-\u00ff]{4,}/g) + countLeaps(text);
+  if (strange > 0.15 * text.length) return true;
+  if (text.length < 40) return false;
+  // A shifted alphabet has lost its vowels, or become punctuation.
+  const letters = count(text, /[a-z]+/gi);
+  if (letters > text.length / 2) return count(text, /[aeiouy]+/gi) < 0.22 * letters;
+  return count(text, /[!-/:-@]+/g) > text.length / 2 && count(text, /[!"#&']+/g) > text.length / 8;
+}

@@ -1,0 +1,90 @@
+import { hasJapanese } from "@/src/text/language";
+
+import { tidyLine } from "./characters";
+import type { Run } from "./runs";
+
+/** Where text lies as its reader sees it, so that one set of rules serves both ways of writing. */
+interface Span {
+  size: number;
+  vertical: boolean;
+  /** Along the line: rightwards, or downwards in vertical writing. */
+  start: number;
+  end: number;
+  /** From line to line: downwards, or leftwards in vertical writing. */
+  depth: number;
+}
+
+/** A line of one column, or of one cell of a table. */
+export interface Line extends Span {
+  text: string;
+  page: number;
+}
+
+type Piece = Span & Pick<Run, "text" | "afterSpace">;
+
+/** Gaps, in letter heights. */
+const WORD_GAP = 0.15;
+const FULL_WIDTH_GAP = 0.9;
+const CELL_GAP = 2.5;
+/** A label of no more letter heights than this belongs to what follows its tab. */
+const LABEL_WIDTH = 2.5;
+
+const NOTE_MARK = /^(\d{1,3}(?:[,–-] ?\d{1,3})*)\)?$/;
+/** What a raised number follows when it is a power: "10", "m", "km", but not "1998". */
+const BASE_OF_POWER = /(?:^|[^\p{L}\d.,])(?:\d{1,3}|\d*[a-zA-Z]|[cmk]m)$/u;
+
+function pieceOf({ text, afterSpace, size, vertical, left, right, top, bottom }: Run): Piece {
+  const [start, end] = vertical ? [top, bottom] : [left, right];
+  const depth = vertical ? -(left + right) / 2 : (top + bottom) / 2;
+  return { text, afterSpace, size, vertical, start, end, depth };
+}
+
+function isOnSameLine(piece: Piece, first: Piece, last: Piece): boolean {
+  const size = Math.max(piece.size, last.size);
+  if (piece.vertical !== last.vertical || Math.abs(piece.depth - last.depth) > 0.7 * size)
+    return false;
+  const gap = (piece.start - last.end) / size;
+  const isLabel = last.end - first.start < LABEL_WIDTH * size;
+  return gap > -1.5 && gap < (isLabel ? 2 * CELL_GAP : CELL_GAP);
+}
+
+function spaceBetween(before: Piece, piece: Piece): string {
+  const gap = (piece.start - before.end) / piece.size;
+  const ends = before.text.slice(-1) + piece.text.charAt(0);
+  // Punctuation is often set in half a square, with a gap for the other half.
+  if (gap > FULL_WIDTH_GAP && hasJapanese(ends) && !/\p{P}/u.test(ends)) return "\u3000";
+  return piece.afterSpace || gap > WORD_GAP ? " " : "";
+}
+
+/** A raised number would fuse with its word. In brackets it is a citation, which is not spoken. */
+function raised(text: string, before: string): string {
+  const number = NOTE_MARK.exec(text)?.[1];
+  if (number === undefined) return text;
+  return BASE_OF_POWER.test(before.slice(-6)) ? `^${text}` : `[${number}]`;
+}
+
+function lineOf(pieces: Piece[], page: number): Line {
+  const main = pieces.reduce((a, b) => (b.end - b.start > a.end - a.start ? b : a));
+  let text = "";
+  let { start, end } = main;
+  pieces.forEach((piece, i) => {
+    const before = pieces[i - 1];
+    const isRaised = piece.size < 0.9 * main.size && piece.depth < main.depth - 0.1 * main.size;
+    const shown = isRaised ? raised(piece.text, before?.text ?? "") : piece.text;
+    text += (before ? spaceBetween(before, piece) : "") + shown;
+    start = Math.min(start, piece.start);
+    end = Math.max(end, piece.end);
+  });
+  const { size, vertical, depth } = main;
+  return { text: tidyLine(text), page, size, vertical, start, end, depth };
+}
+
+export function linesOf(runs: Run[], page: number): Line[] {
+  const groups: [Piece, ...Piece[]][] = [];
+  for (const piece of runs.map(pieceOf)) {
+    const group = groups.at(-1);
+    if (group && isOnSameLine(piece, group[0], group.at(-1) ?? group[0])) group.push(piece);
+    else groups.push([piece]);
+  }
+  return groups.map((pieces) => lineOf(pieces, page)).filter(({ text }) => text !== "");
+}

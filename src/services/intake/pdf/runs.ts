@@ -1,0 +1,123 @@
+import { hasJapanese } from "@/src/text/language";
+
+import { mendGlyphs } from "./characters";
+
+/** A piece of text as pdf.js finds it. */
+export interface TextItem {
+  str: string;
+  dir: string;
+  transform: number[];
+  width: number;
+  height: number;
+}
+
+/** A piece of text on the upright page, in points from the top left. */
+export interface Run {
+  text: string;
+  size: number;
+  vertical: boolean;
+  afterSpace: boolean;
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+/** How much of a letter's square lies above the baseline. */
+const ASCENT = 0.85;
+const FURIGANA = /^[ぁ-ヿ﹅﹆•●○ ]+$/;
+const FURIGANA_SIZE = 0.7;
+/** Furigana are drawn near their line, so no more runs than this to each side are searched. */
+const FURIGANA_REACH = 200;
+
+/** Quarter turns anticlockwise; NaN for slanted text, such as a watermark. */
+function turnsOf([a = 0, b = 0]: number[]): number {
+  const turns = Math.atan2(b, a) / (Math.PI / 2);
+  return Math.abs(turns - Math.round(turns)) < 0.15 ? (Math.round(turns) + 4) % 4 : NaN;
+}
+
+/** The way that most of the text faces. Latin words lie on their side amid vertical Japanese. */
+function mainTurns(items: TextItem[]): number {
+  const counts = [0, 1, 2, 3].map((turns) =>
+    items.reduce((sum, item) => sum + (turnsOf(item.transform) === turns ? item.str.length : 0), 0),
+  );
+  return counts.indexOf(Math.max(...counts));
+}
+
+/** Null for text that faces another way: a stamp down the margin, the label of a chart's axis. */
+function place(item: TextItem, pageTurns: number, afterSpace: boolean): Run | null {
+  const [, , c = 0, d = 0, e = 0, f = 0] = item.transform;
+  const x = [e, f, -e, -f][pageTurns] ?? e;
+  const y = [-f, e, f, -e][pageTurns] ?? -f;
+  const size = Math.hypot(c, d);
+  const run = (vertical: boolean, left: number, top: number, length: number): Run => {
+    const [width, height] = vertical ? [size, length] : [length, size];
+    const [right, bottom] = [left + width, top + height];
+    return { text: mendGlyphs(item.str), size, vertical, afterSpace, left, right, top, bottom };
+  };
+  const turns = (turnsOf(item.transform) - pageTurns + 4) % 4;
+  if (turns === 3) return run(true, x - (1 - ASCENT) * size, y, item.width);
+  if (turns !== 0) return null;
+  if (item.dir === "ttb") return run(true, x - size / 2, y, item.height);
+  return run(false, x, y - ASCENT * size, item.width);
+}
+
+function isBeside(a: Run | undefined, b: Run | undefined): boolean {
+  if (a === undefined || b === undefined || a.vertical || b.vertical) return false;
+  return Math.abs(a.bottom - b.bottom) < a.size / 4 && Math.abs(b.left - a.right) < a.size / 3;
+}
+
+function isStacked(a: Run | undefined, b: Run | undefined): boolean {
+  if (a === undefined || b === undefined || !hasJapanese(a.text + b.text)) return false;
+  const isInLine = Math.abs(a.left + a.right - b.left - b.right) < a.size;
+  return isInLine && b.top > a.top + a.size / 4 && b.top < a.bottom + a.size;
+}
+
+/** Browsers and word processors write vertically by stacking horizontal glyphs, one at a time. */
+function markStackedGlyphs(runs: Run[]): void {
+  const loose = runs.map((run, i) => {
+    const isOneSquare = run.right - run.left < 1.3 * run.size;
+    return isOneSquare && !isBeside(runs[i - 1], run) && !isBeside(run, runs[i + 1])
+      ? run
+      : undefined;
+  });
+  loose.forEach((run, i) => {
+    if (run && (isStacked(loose[i - 1], run) || isStacked(run, loose[i + 1]))) run.vertical = true;
+  });
+}
+
+/** Furigana and emphasis dots touch their base: above it, or to its right in vertical writing. */
+function annotates(small: Run, base: Run): boolean {
+  if (small.size > FURIGANA_SIZE * base.size) return false;
+  const [gap, overlap] = base.vertical
+    ? [small.left - base.right, Math.min(small.bottom - base.top, base.bottom - small.top)]
+    : [base.top - small.bottom, Math.min(small.right - base.left, base.right - small.left)];
+  return Math.abs(gap) < 0.7 * small.size && overlap > -small.size;
+}
+
+function withoutFurigana(runs: Run[]): Run[] {
+  const largest = runs.reduce((size, run) => Math.max(size, run.size), 0);
+  return runs.filter((run, i) => {
+    if (run.size > FURIGANA_SIZE * largest || !FURIGANA.test(run.text)) return true;
+    const near = runs.slice(Math.max(0, i - FURIGANA_REACH), i + FURIGANA_REACH);
+    return !near.some((base) => annotates(run, base));
+  });
+}
+
+/** Bold type and shadows are faked by drawing the text again, a little aside. */
+function repeats(run: Run, before: Run | undefined): boolean {
+  if (before?.text !== run.text) return false;
+  return Math.hypot(run.left - before.left, run.top - before.top) < run.size / 8;
+}
+
+/** A page's text in the order in which it is drawn, which is the order of reading. */
+export function runsOf(items: TextItem[]): Run[] {
+  const turns = mainTurns(items);
+  const runs: Run[] = [];
+  items.forEach((item, i) => {
+    const run = item.str.trim() === "" ? null : place(item, turns, items[i - 1]?.str === " ");
+    if (run !== null && !repeats(run, runs.at(-1))) runs.push(run);
+  });
+  markStackedGlyphs(runs);
+  return withoutFurigana(runs);
+}
