@@ -12,6 +12,9 @@ const TRANSFORMED = [
   "yocto-queue",
   "unpdf",
   "@exodus/bytes",
+  // linkedom's dependencies.
+  "linkedom|css-select|css-what|boolbase|nth-check|entities",
+  "domhandler|domutils|domelementtype|dom-serializer",
 ];
 
 function project(platform, testMatch) {
