@@ -13,7 +13,7 @@ const TRANSFORMED = [
   "unpdf",
   "@exodus/bytes",
   // linkedom's dependencies.
-  "linkedom|css-select|css-what|boolbase|nth-check|entities",
+  "linkedom|cssomnom|css-select|css-what|boolbase|nth-check|entities",
   "domhandler|domutils|domelementtype|dom-serializer",
 ];
 
