@@ -6,7 +6,6 @@ import {
   openItem,
   pasteItem,
   row,
-  tab,
   test,
 } from "./support/app";
 import {
@@ -72,7 +71,7 @@ test("Acceptance 8: Auto read and continue", async ({ page, speech }) => {
 
   await button(page, "Go back").click();
   await expect(row(page, "Tides")).toHaveCount(0);
-  await tab(page, "Read").click();
+  await button(page, "Read").click();
   await expect(row(page, "Tides")).toBeVisible();
   await expect(row(page, "Moons")).toHaveCount(0);
 });

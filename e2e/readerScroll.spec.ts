@@ -161,6 +161,10 @@ test("from the middle, the text scrolls evenly back to its title", async ({ page
       .poll(async () => (await page.getByTestId(marker.testId).boundingBox())!.y - marker.top)
       .toBeCloseTo(400, -1);
   }
+  const texts = await page.getByTestId(/^sentence-/).allTextContents();
+  const order = texts.map((text) => Number(text.split(" ")[1]));
+  expect(order, "a screen reader's order").toEqual([...order].sort((a, b) => a - b));
+
   await page.mouse.wheel(0, -400);
   await expect(scroller(page).getByRole("heading", { name: "Field notes" })).toBeInViewport();
 });

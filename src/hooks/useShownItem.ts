@@ -33,6 +33,7 @@ export function useShownItem(itemId: string): ShownItem {
     queryKey: shownKey(itemId),
     queryFn: () => loadShown(itemId),
     enabled: !live,
+    staleTime: 0,
     gcTime: 0,
   });
 
@@ -41,7 +42,7 @@ export function useShownItem(itemId: string): ShownItem {
       player.store.subscribe(({ place }, { place: left }) => {
         const nextId = place?.track.item.id;
         if (left?.track.item.id !== itemId || nextId === itemId) return;
-        // Bridges the moment until the player has saved its place and announced the change.
+        // Bridges the moment until the saved place has been read again.
         queryClient.setQueryData<ShownItem>(shownKey(itemId), { kind: "ready", place: left });
         if (nextId !== undefined) navigation.setParams({ itemId: nextId });
       }),

@@ -29,13 +29,15 @@ export function ReaderScreen(): ReactElement {
       <View style={layout.fill}>
         <TopBar />
         {shown.kind === "unready" && <UnreadyItem item={shown.item} />}
-        {shown.kind === "gone" && <Problem icon="delete-outline" title="This item was deleted" />}
-        {shown.kind === "unreadable" && (
+        {shown.kind === "gone" && (
           <Problem
-            icon="alert-circle-outline"
-            title="This item could not be opened"
-            lines={["Go back and open it again."]}
+            icon="delete-outline"
+            title="This item was deleted"
+            text="Go back to choose another."
           />
+        )}
+        {shown.kind === "unreadable" && (
+          <Problem title="This item could not be opened" text="Go back and open it again." />
         )}
         <Toast />
       </View>

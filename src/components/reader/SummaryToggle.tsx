@@ -1,13 +1,16 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
 
+import { Segments } from "@/src/components/common/Segments";
 import { SummaryOffer } from "@/src/components/reader/SummaryOffer";
-import { layout, radius, size, space, textStyles, useAppTheme } from "@/src/components/theme";
-import { variantSchema, type SummaryState, type Track, type Variant } from "@/src/data/model";
+import { layout, space } from "@/src/components/theme";
+import type { SummaryState, Track, Variant } from "@/src/data/model";
 import { useVariantChoice } from "@/src/hooks/useSummary";
 
-const NAMES: Record<Variant, string> = { original: "Original", summary: "10-minute version" };
+const VARIANTS: { value: Variant; label: string }[] = [
+  { value: "original", label: "Original" },
+  { value: "summary", label: "10-minute version" },
+];
 
 interface Props {
   track: Track;
@@ -16,34 +19,11 @@ interface Props {
 }
 
 export function SummaryToggle({ track, state, onSwitch }: Props): ReactElement {
-  const { colors, sources } = useAppTheme();
-  const { solid, onSolid } = sources[track.item.sourceType];
   const [chosen, choose] = useVariantChoice(track.variant, state, onSwitch);
   const offered = state === "generating" || (chosen === "summary" && state !== "ready");
   return (
     <View style={[layout.column, styles.frame]}>
-      <View role="tablist" style={[styles.toggle, { backgroundColor: colors.background }]}>
-        {variantSchema.options.map((variant) => (
-          <Pressable
-            key={variant}
-            role="tab"
-            aria-selected={variant === chosen}
-            onPress={() => choose(variant)}
-            style={({ pressed }) => [
-              styles.option,
-              pressed && { backgroundColor: colors.surfaceVariant },
-              variant === chosen && { backgroundColor: solid },
-            ]}
-          >
-            <Text
-              maxFontSizeMultiplier={1.3}
-              style={[textStyles.caption, styles.name, variant === chosen && { color: onSolid }]}
-            >
-              {NAMES[variant]}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
+      <Segments label="Version" options={VARIANTS} value={chosen} onChange={choose} />
       {offered && <SummaryOffer itemId={track.item.id} state={state} />}
     </View>
   );
@@ -51,14 +31,4 @@ export function SummaryToggle({ track, state, onSwitch }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.s },
-  toggle: { flexDirection: "row", borderRadius: radius.card },
-  option: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: size.target,
-    justifyContent: "center",
-    paddingHorizontal: space.s,
-    borderRadius: radius.card,
-  },
-  name: { fontWeight: "700", textAlign: "center" },
 });

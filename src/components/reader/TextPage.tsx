@@ -33,7 +33,7 @@ export function TextPage({ controls, ...listProps }: Props): ReactElement {
 
   if (window.failed) {
     return (
-      <Problem icon="alert-circle-outline" title="This text could not be read">
+      <Problem title="This text could not be read" text="Your place is kept.">
         <ActionButton mode="contained" onPress={window.reopen}>
           Retry
         </ActionButton>

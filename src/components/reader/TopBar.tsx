@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ItemTitle } from "@/src/components/backlog/ItemTitle";
 import { IconAction } from "@/src/components/common/IconAction";
-import { ItemText } from "@/src/components/reader/ItemText";
 import { layout, space, textStyles, useAppTheme } from "@/src/components/theme";
 import type { Item } from "@/src/data/model";
 import { useAppNavigation } from "@/src/hooks/navigation";
@@ -20,14 +20,12 @@ export function TopBar({ item }: { item?: Item }): ReactElement {
         onPress={() => navigation.goBack()}
       />
       {item && (
-        <ItemText
+        <ItemTitle
           role="heading"
-          language={item.language}
+          item={item}
           numberOfLines={1}
           style={[textStyles.title, layout.fill]}
-        >
-          {item.title}
-        </ItemText>
+        />
       )}
     </View>
   );

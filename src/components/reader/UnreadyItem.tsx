@@ -1,6 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { ScrollView } from "react-native";
 
 import { ActionButton } from "@/src/components/common/ActionButton";
 import { ItemHeading } from "@/src/components/reader/ItemHeading";
@@ -14,18 +13,18 @@ import { notifyFailure } from "@/src/services/notices";
 const PENDING = {
   icon: "clock-outline",
   title: "Waiting for the page",
-  advice: "It is fetched again when the app opens and when the connection returns.",
+  advice: "The app keeps trying by itself, or you can retry now.",
 } as const;
 
 const FAILED_LINK = {
   icon: "alert-circle-outline",
-  title: "This page could not be read",
+  title: "Nothing to hear",
   advice: "Try again, or copy its text in your browser and paste that instead.",
 } as const;
 
 const FAILED_FILE = {
   icon: "alert-circle-outline",
-  title: "This file could not be read",
+  title: "Nothing to hear",
   advice: "Import a copy whose text can be selected, or paste the text instead.",
 } as const;
 
@@ -46,23 +45,25 @@ export function UnreadyItem({ item }: { item: Item }): ReactElement {
   }
 
   return (
-    <ScrollView>
-      <ItemHeading item={item} />
-      <Problem icon={icon} title={title} lines={[item.errorMessage, advice]}>
-        {isLink && (
-          <ActionButton
-            mode="contained"
-            loading={retry.isPending}
-            disabled={retry.isPending}
-            onPress={() => retry.mutate()}
-          >
-            Retry
-          </ActionButton>
-        )}
-        <ActionButton mode="outlined" onPress={remove}>
-          Delete
+    <Problem
+      heading={<ItemHeading item={item} />}
+      icon={icon}
+      title={title}
+      text={[item.errorMessage, advice].filter(Boolean).join("\n\n")}
+    >
+      {isLink && (
+        <ActionButton
+          mode="contained"
+          loading={retry.isPending}
+          disabled={retry.isPending}
+          onPress={() => retry.mutate()}
+        >
+          Retry
         </ActionButton>
-      </Problem>
-    </ScrollView>
+      )}
+      <ActionButton mode="outlined" onPress={remove}>
+        Delete
+      </ActionButton>
+    </Problem>
   );
 }

@@ -1,11 +1,14 @@
-/** Browsers have no drag events for scrolling. A pointer is a finger, or the scrollbar's thumb. */
+/** Browsers have no drag events for scrolling. */
 export function scrollerProps(onHand: () => void): object {
   return {
     role: "article",
     tabIndex: 0,
     onWheel: onHand,
     onKeyDown: onHand,
-    onPointerDown: onHand,
+    onPointerDown({ target, currentTarget }: PointerEvent): void {
+      const onScrollbar = target === currentTarget;
+      if (onScrollbar) onHand();
+    },
     onTouchMove: onHand,
   };
 }
