@@ -9,7 +9,8 @@ import type { SpeechEngine } from "@/src/services/speech/speechEngine";
 import { withoutMarkup } from "@/src/services/speech/withoutMarkup";
 
 const STOP_LIMIT_MS = 1000;
-const VOICES_LIMIT_MS = 5000;
+/** Generous: a cold engine takes seconds to list its voices. */
+const VOICES_LIMIT_MS = 10_000;
 
 /** One line for all commands, so that a stop and a speak never overtake each other. */
 const inTurn = pLimit(1);

@@ -131,7 +131,7 @@ describe("the list of voices", () => {
   test("is empty if the engine never answers, and is asked for again later", async () => {
     engine.behaviour.hangs = true;
     const list = listed();
-    await jest.advanceTimersByTimeAsync(5000);
+    await jest.advanceTimersByTimeAsync(10_000);
     expect(await list).toEqual([]);
     engine.behaviour.hangs = false;
     expect(await listed()).toHaveLength(4);
