@@ -7,3 +7,12 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+
+// Loaded as on a phone, with no Buffer. With one, it takes Expo's UTF-8-only decoder for Node's.
+jest.mock("@exodus/bytes/encoding.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const encoding = jest.requireActual("@exodus/bytes/encoding.js");
+  globalThis.Buffer = Buffer;
+  return encoding;
+});
