@@ -20,7 +20,7 @@ const ICONS: Record<keyof TabParamList, string> = {
 };
 
 export function Tabs(): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, fonts } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -35,7 +35,11 @@ export function Tabs(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarStyle: { height: size.target + fontSize.tab * fontScale + bottom },
-        tabBarLabelStyle: { fontSize: fontSize.tab, fontWeight: "700" },
+        tabBarLabelStyle: {
+          fontFamily: fonts.labelMedium.fontFamily,
+          fontSize: fontSize.tab,
+          fontWeight: "700",
+        },
         tabBarIcon: ({ focused, color }) => (
           <Icon
             source={focused ? ICONS[route.name] : `${ICONS[route.name]}-outline`}

@@ -62,6 +62,24 @@ export async function openItem(page: Page, title: string) {
   await row(page, title).click();
 }
 
+/** Runs one of the actions in a row's menu. */
+export async function actOn(page: Page, title: string, action: string) {
+  await row(page, title).locator("..").getByRole("button", { name: "More actions" }).click();
+  await button(page, action).click();
+}
+
+export async function expectOrder(page: Page, titles: string[]) {
+  await expect(rows(page)).toHaveText(titles.map((title) => new RegExp(title)));
+}
+
+/** Launches the app with an item of three sentences, "Alpha one." and so on, for each title. */
+export async function openWithItems(page: Page, titles: string[]) {
+  await openApp(page);
+  for (const title of titles) {
+    await pasteItem(page, `${title} one. ${title} two. ${title} three.`, title);
+  }
+}
+
 export async function expectAccessible(page: Page) {
   // Retried, because a colour that is still fading in has too little contrast.
   await expect(async () => {

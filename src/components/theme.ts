@@ -1,5 +1,11 @@
 import { StyleSheet } from "react-native";
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from "react-native-paper";
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  useTheme,
+  type MD3Theme,
+} from "react-native-paper";
 
 import type { SourceType } from "@/src/data/model";
 
@@ -75,6 +81,7 @@ function flatElevation(surface: string): MD3Theme["colors"]["elevation"] {
 export const lightTheme: AppTheme = {
   ...MD3LightTheme,
   roundness: 2,
+  fonts: configureFonts({ config: { fontFamily: "System" } }),
   colors: {
     ...MD3LightTheme.colors,
     primary: "#1c1c1e",
@@ -108,6 +115,7 @@ export const lightTheme: AppTheme = {
 export const darkTheme: AppTheme = {
   ...MD3DarkTheme,
   roundness: lightTheme.roundness,
+  fonts: lightTheme.fonts,
   colors: {
     ...MD3DarkTheme.colors,
     primary: "#f2f2f3",

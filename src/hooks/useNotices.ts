@@ -31,10 +31,14 @@ export function dismissNotice(notice: Notice): void {
 /** Ends each notice once it has had its time in front of the listener. Used once, at the root. */
 export function useNoticeExpiry(): void {
   const { messages, offers } = useNoticeLines();
-  const readingMs = (messages[0]?.message.length ?? 0) * READING_MS_PER_CHAR;
-  useExpiry(messages[0], readingMs + (messages.length > 1 ? HURRIED_MS : GLANCE_MS));
+  useExpiry(messages[0], messageMs(messages));
   // Undo is about the latest deed, so a newer offer ends the one before it.
   useExpiry(offers[0], offers.length > 1 ? 0 : OFFER_MS);
+}
+
+function messageMs([shown, next]: Notice[]): number {
+  if (!shown || shown.message === next?.message) return 0;
+  return shown.message.length * READING_MS_PER_CHAR + (next ? HURRIED_MS : GLANCE_MS);
 }
 
 function useExpiry(waiting: Notice | undefined, afterMs: number): void {

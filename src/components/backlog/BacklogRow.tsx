@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
@@ -6,9 +6,10 @@ import { rowActions, type RowPosition } from "@/src/components/backlog/rowAction
 import { RowContent } from "@/src/components/backlog/RowContent";
 import { RowMenu } from "@/src/components/backlog/RowMenu";
 import { SwipeActions } from "@/src/components/backlog/SwipeActions";
-import { layout, radius, space, useAppTheme } from "@/src/components/theme";
+import { radius, space, useAppTheme } from "@/src/components/theme";
 import type { BacklogEntry } from "@/src/data/model";
 import { useAppNavigation } from "@/src/hooks/navigation";
+import { useSwipeGuard } from "@/src/hooks/useSwipeGuard";
 
 const LONG_PRESS_MS = 350;
 
@@ -23,17 +24,20 @@ export function BacklogRow({ entry, lifted, onLift, ...position }: Props): React
   const { colors } = useAppTheme();
   const navigation = useAppNavigation();
   const { toggleRead, remove, all } = rowActions(item, position);
-  // A mouse that lets go of a swiped row also clicks it.
-  const swiped = useRef(false);
+  const swipeGuard = useSwipeGuard();
+  const open = (): void => navigation.navigate("Reader", { itemId: item.id });
   return (
     <View style={[styles.cell, lifted && styles.lifted]}>
       <SwipeActions
         toRight={toggleRead}
         toLeft={remove}
         enabled={!lifted}
-        onSwipeStart={() => (swiped.current = true)}
+        onSwipeStart={swipeGuard.onSwipe}
       >
-        <View style={[styles.card, { backgroundColor: colors.surface }]}>
+        <View
+          onStartShouldSetResponderCapture={swipeGuard.onTouch}
+          style={{ backgroundColor: colors.surface }}
+        >
           <TouchableRipple
             testID="item-row"
             role="button"
@@ -41,11 +45,9 @@ export function BacklogRow({ entry, lifted, onLift, ...position }: Props): React
             onAccessibilityAction={({ nativeEvent }) =>
               all.find(({ label }) => label === nativeEvent.actionName)?.run()
             }
-            onPressIn={() => (swiped.current = false)}
-            onPress={() => swiped.current || navigation.navigate("Reader", { itemId: item.id })}
+            onPress={() => swipeGuard.unlessSwiped(open)}
             onLongPress={onLift}
             delayLongPress={LONG_PRESS_MS}
-            style={layout.fill}
           >
             <RowContent entry={entry} />
           </TouchableRipple>
@@ -61,6 +63,5 @@ export function BacklogRow({ entry, lifted, onLift, ...position }: Props): React
 const styles = StyleSheet.create({
   cell: { marginHorizontal: space.l, marginBottom: space.m, borderRadius: radius.card },
   lifted: { transform: [{ scale: 1.03 }], boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)" },
-  card: { flexDirection: "row" },
-  menu: { paddingTop: space.m },
+  menu: { position: "absolute", top: space.m, right: 0 },
 });

@@ -6,7 +6,7 @@ import { Caption } from "@/src/components/common/Caption";
 import { ItemTitle } from "@/src/components/backlog/ItemTitle";
 import { ProgressLine } from "@/src/components/common/ProgressLine";
 import { SourceIcon } from "@/src/components/common/SourceIcon";
-import { radius, space, textStyles, useAppTheme } from "@/src/components/theme";
+import { radius, size, space, textStyles, useAppTheme } from "@/src/components/theme";
 import type { BacklogEntry } from "@/src/data/model";
 import { sourceLabel } from "@/src/data/sourceLabel";
 import { useEntryProgress } from "@/src/hooks/useEntryProgress";
@@ -59,7 +59,7 @@ export function RowContent({ entry }: { entry: BacklogEntry }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: space.m, padding: space.l, paddingRight: 0 },
+  row: { flexDirection: "row", gap: space.m, padding: space.l, paddingRight: size.target },
   text: { flex: 1, gap: 2 },
   details: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
   shrink: { flexShrink: 1 },

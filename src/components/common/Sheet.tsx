@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: "row",
     alignItems: "center",
+    paddingVertical: space.s,
     paddingLeft: space.l,
     paddingRight: space.xs,
   },

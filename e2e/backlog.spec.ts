@@ -1,0 +1,151 @@
+import {
+  actOn,
+  button,
+  expect,
+  expectOrder,
+  openApp,
+  openItem,
+  openWithItems,
+  pasteItem,
+  row,
+  rows,
+  tab,
+  test,
+} from "./support/app";
+
+test("the filters divide the items, and say when they are empty", async ({ page }) => {
+  await openWithItems(page, ["Alpha", "Beta"]);
+  await button(page, "Read").click();
+  await expect(page.getByText("Nothing finished yet")).toBeVisible();
+  await button(page, "Unread").click();
+  await actOn(page, "Alpha", "Mark as read");
+  await expectOrder(page, ["Beta"]);
+  await button(page, "Read").click();
+  await expectOrder(page, ["Alpha"]);
+  await button(page, "All").click();
+  await expectOrder(page, ["Alpha", "Beta"]);
+  await actOn(page, "Beta", "Mark as read");
+  await button(page, "Unread").click();
+  await expect(page.getByText("Nothing left to hear")).toBeVisible();
+});
+
+test("the row's menu reorders without a gesture", async ({ page }) => {
+  await openWithItems(page, ["Alpha", "Beta", "Gamma"]);
+  await actOn(page, "Alpha", "Move down");
+  await expectOrder(page, ["Beta", "Alpha", "Gamma"]);
+  await actOn(page, "Gamma", "Move up");
+  await actOn(page, "Gamma", "Move up");
+  await expect(page.getByTestId("continue-card")).toContainText("Gamma");
+  await openApp(page);
+  await expectOrder(page, ["Gamma", "Beta", "Alpha"]);
+});
+
+test("the mini player stands in for the continue card, on every tab", async ({ page, speech }) => {
+  await openWithItems(page, ["Alpha"]);
+  await button(page, "Play").click();
+  await speech.finish("Alpha one");
+  await expect(page.getByTestId("continue-card")).toBeHidden();
+  for (const name of ["Voices", "Settings", "Backlog"]) {
+    await tab(page, name).click();
+    await expect(page.getByTestId("mini-player")).toContainText("Alpha");
+  }
+  await button(page, "Pause").click();
+  await speech.expectSilence();
+  await button(page, "Play").click();
+  await speech.expectSpeaking("Alpha two");
+
+  await button(page, "Stop").click();
+  await speech.expectSilence();
+  await expect(page.getByTestId("mini-player")).toBeHidden();
+  await expect(page.getByTestId("continue-card")).toContainText("Continue");
+});
+
+test("a row's estimate and progress follow playback and speed", async ({ page, speech }) => {
+  await openApp(page);
+  // 9,000 characters, in sentences of 100.
+  await pasteItem(page, `T${"ide and t".repeat(10)}ide tide. `.repeat(90), "Tides");
+  await expect(rows(page)).toContainText("10 min");
+  await button(page, "Play").click();
+  for (let sentence = 0; sentence < 9; sentence++) await speech.finish();
+  await expect(rows(page)).toContainText("9 min left");
+  await expect(rows(page).getByRole("progressbar")).toHaveAttribute("aria-valuenow", "10");
+
+  await button(page, "Open Tides").click();
+  await button(page, /^Speed/).click();
+  for (let step = 0; step < 5; step++) await button(page, "Faster").click();
+  await button(page, "Close").click();
+  await button(page, "Go back").click();
+  await expect(rows(page)).toContainText("6 min left");
+});
+
+test("a relaunch comes back to the same sentence, silent", async ({ page, speech }) => {
+  await openWithItems(page, ["Alpha", "Beta"]);
+  await openItem(page, "Beta");
+  await button(page, "Play").click();
+  await speech.finish("Beta one");
+  await speech.expectSpeaking("Beta two");
+  // The list is read after the place is written, so this waits for the write.
+  await button(page, "Go back").click();
+  await button(page, "All").click();
+  await expect(rows(page)).toHaveCount(2);
+
+  await openApp(page);
+  await expect(row(page, "Beta")).toContainText("left");
+  expect(await speech.started()).toEqual([]);
+  await button(page, "Play").click();
+  await speech.expectSpeaking("Beta two");
+});
+
+test("Undo brings back an item with its place and progress", async ({ page, speech }) => {
+  await openWithItems(page, ["Alpha", "Beta"]);
+  await button(page, "Play").click();
+  await speech.finish("Alpha one");
+  await speech.expectSpeaking("Alpha two");
+  await button(page, "Stop").click();
+  await actOn(page, "Alpha", "Delete");
+  await expectOrder(page, ["Beta"]);
+  await button(page, "Undo").click();
+  await expectOrder(page, ["Alpha", "Beta"]);
+  await openItem(page, "Alpha");
+  await expect(page.getByTestId("sentence-1-current")).toBeVisible();
+});
+
+test("Undo is for the latest delete, and leaves Add free", async ({ page }) => {
+  await openWithItems(page, ["Alpha", "Beta"]);
+  await actOn(page, "Alpha", "Delete");
+  await expectOrder(page, ["Beta"]);
+  await actOn(page, "Beta", "Delete");
+  await expect(page.getByText("Nothing saved yet")).toBeVisible();
+  const toasts = (await page.getByRole("status").boundingBox())!;
+  expect(toasts.y + toasts.height).toBeLessThanOrEqual(
+    (await button(page, "Add").boundingBox())!.y,
+  );
+  await button(page, "Undo").click();
+  await expectOrder(page, ["Beta"]);
+  await expect(button(page, "Undo")).toBeHidden();
+});
+
+test("a long backlog is read page by page, to its end", async ({ page }) => {
+  test.slow();
+  await openWithItems(
+    page,
+    Array.from({ length: 35 }, (_, index) => `Item ${index + 1}`),
+  );
+  await openApp(page);
+  await rows(page).first().hover();
+  await expect(row(page, "Item 35")).toHaveCount(0);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(row(page, "Item 35")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test("a second tab says that the app is open elsewhere", async ({ page, context }) => {
+  await openWithItems(page, ["Alpha"]);
+  const second = await context.newPage();
+  await second.goto("/");
+  await expect(second.getByText("open in another tab")).toBeVisible();
+  await page.close();
+  await button(second, "Try again").click();
+  await expectOrder(second, ["Alpha"]);
+});
