@@ -20,10 +20,11 @@ interface Bundle {
 const inPackages = (...names: string[]): string[] => names.map((name) => `/node_modules/${name}/`);
 
 const IN_NONE = [
-  /\/(test-support|e2e|bench|__mocks__)\//,
-  /\.(test|web)\.tsx?$/,
+  /^\/(test-support|e2e|bench|scripts)\//,
+  /^\/(src|app)\/.*\.(test|web)\.tsx?$/,
   /\/node_modules\/(better-sqlite3|fast-check|react-native-web)\//,
 ];
+const APPLE_MODEL = "/deviceSummarizer.ios.ts";
 const IN_THE_APP = [
   "/inbox/takeInbox.ts",
   ...inPackages("expo-speech", "expo-sqlite", "react-native-track-player", "unpdf"),
@@ -34,7 +35,7 @@ const BUNDLES: Bundle[] = [
     name: "the iOS app",
     platform: "ios",
     entry: "index.ts",
-    has: [...IN_THE_APP, ...inPackages("@react-native-ai/apple")],
+    has: [...IN_THE_APP, APPLE_MODEL],
     lacks: inPackages("expo-share-extension"),
   },
   {
@@ -42,7 +43,7 @@ const BUNDLES: Bundle[] = [
     platform: "android",
     entry: "index.ts",
     has: IN_THE_APP,
-    lacks: inPackages("expo-share-extension", "@react-native-ai/apple"),
+    lacks: [APPLE_MODEL, ...inPackages("expo-share-extension", "@react-native-ai/apple")],
   },
   {
     name: "the iOS share sheet",

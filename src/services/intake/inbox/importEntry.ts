@@ -22,7 +22,8 @@ import { sentencesOf } from "@/src/text/sentences";
 
 /** Rejects only if the database does. A share that can't be used becomes a failed item. */
 export async function importShare(file: File, id: string): Promise<void> {
-  // The app was killed between storing the item and deleting the file.
+  // The app was killed between storing the item and deleting the file. That file is the first one
+  // taken at the next launch, so it is gone before the listener can delete the item.
   if (await getItem(id)) return;
   let share: Share;
   try {

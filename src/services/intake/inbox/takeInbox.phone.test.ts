@@ -1,0 +1,229 @@
+import { randomUUID } from "node:crypto";
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { AppState } from "react-native";
+
+import { runningAttemptsEnded } from "@/src/services/intake/addLink";
+import { deleteItem } from "@/src/services/library/deletion";
+import { noticeStore } from "@/src/services/notices";
+import { listBacklog } from "@/src/storage/backlog";
+import { MAX_CHARS } from "@/src/text/limits";
+import { fillDisk, killApp, resetDatabase } from "@/test-support/database";
+import {
+  diskHooks,
+  inboxKinds,
+  inboxPath,
+  removeFolders,
+  resetFolders,
+} from "@/test-support/inboxFolder";
+
+import { takeInbox, watchInbox } from "./takeInbox";
+
+jest.mock(
+  "@/node_modules/expo-file-system/src/ExpoFileSystem",
+  () => jest.requireActual("@/test-support/inboxFolder").nativeFileSystem,
+);
+
+const URL = "https://example.com/tides";
+const PAGE = JSON.stringify({ url: URL, title: "Tides", paragraphs: [{ text: "Tides vary." }] });
+
+let clock;
+let refuseRequests;
+
+function put(name, kind, content) {
+  mkdirSync(inboxPath, { recursive: true });
+  writeFileSync(join(inboxPath, `${name}.${kind}`), content);
+  return name;
+}
+
+const newName = (time = clock++) => `${time}_${randomUUID()}`;
+const share = (content) => put(newName(), "share", content);
+const items = async () => (await listBacklog("all", 100)).map(({ item }) => item);
+const titles = async () => (await items()).map(({ title }) => title);
+const notices = () => noticeStore.getState().notices.map(({ message }) => message);
+
+/** Ends the requests under way with a 403, which makes their items failed. */
+async function siteRefuses() {
+  await items();
+  refuseRequests();
+  await new Promise(setImmediate);
+  await runningAttemptsEnded();
+}
+
+beforeEach(async () => {
+  clock = Date.now();
+  resetFolders();
+  await resetDatabase();
+  noticeStore.setState({ notices: [] });
+  const answer = new Promise((resolve) => {
+    refuseRequests = () => resolve({ ok: false, status: 403 });
+  });
+  globalThis.fetch = jest.fn(() => answer);
+});
+afterEach(siteRefuses);
+afterAll(removeFolders);
+
+test("before any share there is no inbox, and nothing happens", async () => {
+  await takeInbox();
+  expect([await items(), notices()]).toEqual([[], []]);
+});
+
+test("shares join the queue in the order they were made, and leave the inbox", async () => {
+  ["First.", URL, "三番目です。"].forEach(share);
+  await takeInbox();
+  expect(await items()).toMatchObject([
+    { title: "First.", status: "ready", readState: "unread", sourceType: "paste" },
+    { sourceUrl: URL, status: "pending", sourceType: "web" },
+    { title: "三番目です。", status: "ready", language: "ja" },
+  ]);
+  expect(inboxKinds()).toEqual([]);
+});
+
+test("a link is fetched, but nothing waits for the answer", async () => {
+  share(`How tides work ${URL}`);
+  await takeInbox();
+  expect(await items()).toMatchObject([{ status: "pending" }]);
+  await siteRefuses();
+  expect(fetch.mock.calls.map(([url]) => url)).toEqual([URL]);
+  expect(await items()).toMatchObject([
+    { status: "failed", errorMessage: expect.stringMatching(/403/) },
+  ]);
+});
+
+test("the inbox is taken at launch and whenever the app comes to the front", async () => {
+  share("At launch.");
+  watchInbox();
+  await until(async () => (await titles()).length === 1);
+  share("Later.");
+  const [, onChange] = AppState.addEventListener.mock.lastCall;
+  onChange("active");
+  await until(async () => inboxKinds().length === 0);
+  expect(await titles()).toEqual(["At launch.", "Later."]);
+});
+
+async function until(condition) {
+  for (let turn = 0; turn < 1000 && !(await condition()); turn++) await new Promise(setImmediate);
+}
+
+test("two takes at once import a share once", async () => {
+  share("Once.");
+  await Promise.all([takeInbox(), takeInbox()]);
+  expect([await titles(), notices()]).toEqual([["Once."], []]);
+});
+
+test.each([0, 1, 2, 3])(
+  "a kill before file %d is deleted doubles and loses nothing",
+  async (nth) => {
+    share("Text.");
+    put(share(URL), "page", PAGE);
+    share("");
+    let deletes = 0;
+    diskHooks.beforeDelete.mockImplementation(() => {
+      if (deletes++ === nth) throw new Error("Killed");
+    });
+    await takeInbox();
+    expect(inboxKinds()).toHaveLength(4 - nth);
+    await killApp();
+    await takeInbox();
+    expect([await titles(), inboxKinds()]).toEqual([["Text.", "Tides", "Shared item"], []]);
+  },
+);
+
+test.each([
+  ["an empty file", "", /no text/],
+  ["too much text", "Tide. ".repeat(MAX_CHARS / 5), /too long/],
+  ["a link that can't be saved", "https://me:secret@example.com/", /password/],
+])("%s becomes a failed item, and the rest goes on", async (_, content, reason) => {
+  share(content);
+  share("Next.");
+  await takeInbox();
+  expect(await items()).toMatchObject([
+    { status: "failed", errorMessage: expect.stringMatching(reason) },
+    { title: "Next.", status: "ready" },
+  ]);
+  expect(inboxKinds()).toEqual([]);
+});
+
+test("on a full disk the shares wait, in order, and the listener is told", async () => {
+  share(`Long.\n\n${"Tides vary. ".repeat(5000)}`);
+  share("Short.");
+  await items();
+  fillDisk();
+  await takeInbox();
+  expect([await items(), inboxKinds()]).toEqual([[], ["share", "share"]]);
+  expect(notices()).toEqual([expect.stringMatching(/still waiting.*free storage/)]);
+  await killApp();
+  await takeInbox();
+  expect(await titles()).toEqual(["Long.", "Short."]);
+});
+
+test("a draft is left to the sheet that is writing it, and deleted once abandoned", async () => {
+  put(newName(), "draft", "Half wri");
+  put(newName(clock - 2 * 60 * 60 * 1000), "draft", "Half wri");
+  await takeInbox();
+  expect([await items(), inboxKinds()]).toEqual([[], ["draft"]]);
+});
+
+test("a link that is already saved says so", async () => {
+  put(share(URL), "page", PAGE);
+  put(share(URL), "page", PAGE);
+  await takeInbox();
+  expect([await titles(), notices()]).toEqual([["Tides"], ["“Tides” is already saved."]]);
+  expect(inboxKinds()).toEqual([]);
+});
+
+describe("a page from the share sheet", () => {
+  test("makes its link ready with no request", async () => {
+    put(share(URL), "page", PAGE);
+    await takeInbox();
+    await siteRefuses();
+    expect(await items()).toMatchObject([{ title: "Tides", status: "ready", sourceUrl: URL }]);
+    expect(fetch).not.toHaveBeenCalled();
+  });
+
+  test("that comes after its link was taken fills in the same item", async () => {
+    const name = share(URL);
+    await takeInbox();
+    put(name, "page", PAGE);
+    await takeInbox();
+    await siteRefuses();
+    expect(await items()).toMatchObject([{ id: name.split("_")[1], status: "ready" }]);
+  });
+
+  test("that comes after its item was deleted does not bring it back", async () => {
+    const name = share(URL);
+    await takeInbox();
+    await deleteItem(name.split("_")[1]);
+    put(name, "page", PAGE);
+    await takeInbox();
+    expect([await items(), inboxKinds()]).toEqual([[], []]);
+  });
+
+  test("mends a link that the site had refused to the app", async () => {
+    share(URL);
+    await takeInbox();
+    await siteRefuses();
+    put(share(URL), "page", PAGE);
+    await takeInbox();
+    expect(await items()).toMatchObject([{ title: "Tides", status: "ready" }]);
+  });
+
+  test.each([PAGE.slice(0, 20), "{}", PAGE.replace(/\[.*\]/, "[]")])(
+    "that is damaged leaves the link to be fetched: %s",
+    async (page) => {
+      put(share(URL), "page", page);
+      await takeInbox();
+      expect([await items(), inboxKinds()]).toMatchObject([[{ status: "pending" }], []]);
+    },
+  );
+});
+
+test("the names that Android's share activity writes are the ones read here", async () => {
+  const kotlin = readFileSync(
+    "modules/share-activity/android/src/main/java/expo/modules/shareactivity/ShareActivity.kt",
+    "utf8",
+  );
+  expect(kotlin).toContain('File(filesDir, "inbox")');
+  expect(kotlin).toContain('val name = "${System.currentTimeMillis()}_${UUID.randomUUID()}"');
+  expect(kotlin).toMatch(/"\$name\.draft".*"\$name\.share"/s);
+});
