@@ -1,0 +1,34 @@
+import { Readability } from "@mozilla/readability";
+
+import type { Block } from "@/src/services/intake/page/outline";
+import { type ArticleLine, Skeleton } from "@/src/services/intake/page/skeleton";
+import { MAX_RAW_CHARS, tooLongError } from "@/src/text/limits";
+
+/** A page of more blocks is a book or a vast table, which Readability would take minutes over. */
+const MAX_SCORED_RUNS = 10_000;
+
+/** The lines of the part of a page that Readability takes for its article. */
+export function articleOf(page: Block): ArticleLine[] {
+  if (page.proseChars > MAX_RAW_CHARS) throw tooLongError();
+  const skeleton = new Skeleton(markedArticleIn(page, page.proseChars / 2) ?? page);
+  if (skeleton.runs.length > MAX_SCORED_RUNS) return skeleton.runs.flat();
+  const content = new Readability(skeleton.document, {
+    serializer: (node) => node as Element,
+    keepClasses: true,
+    // Under this length it tries again less strictly. Its own 500 is a whole Japanese news item.
+    charThreshold: 140,
+    // Lines of links are dropped one by one later, not with the prose around them.
+    linkDensityModifier: 0.3,
+  }).parse()?.content;
+  return content ? skeleton.linesIn(content) : [];
+}
+
+/** The innermost block that the page marks as its article, if it holds more prose than `least`. */
+function markedArticleIn(block: Block, least: number): Block | null {
+  const inner = block.children.find(
+    (child): child is Block => !Array.isArray(child) && child.proseChars > least,
+  );
+  const { name, attributes } = block.tag;
+  const isMarked = name === "article" || name === "main" || attributes.itemprop === "articleBody";
+  return (inner && markedArticleIn(inner, least)) ?? (isMarked ? block : null);
+}

@@ -1,0 +1,92 @@
+import { parseHTML } from "linkedom";
+
+import type { Line } from "@/src/services/intake/page/lineWriter";
+import type { Block } from "@/src/services/intake/page/outline";
+
+/** Where on the page a line stands. */
+interface Position {
+  role: "heading" | "cell" | "text";
+  /** The nearest block around it that looks like furniture, but was too large to drop unseen. */
+  suspect: Block | null;
+}
+
+export type ArticleLine = Line & Position;
+
+/** Tags that Readability scores or cleans by name. It gets any other block as a div. */
+const KNOWN_TAGS =
+  /^(?:article|blockquote|d[dlt]|form|h\d|li|main|[ou]l|p|pre|section|t(?:able|body|head|[dhr]))$/;
+const TEXT_TAGS = /^(?:d[dt]|h\d|li|p|pre|t[dh])$/;
+const RUN_ATTRIBUTE = "data-run";
+const SMALL_BLOCK_CHARS = 400;
+/** Readability reads the whole text once for each level, so deeper blocks are laid flat. */
+const MAX_LEVELS = 40;
+
+/**
+ * A page as Readability needs it: without inline tags or plain furniture, and so several times
+ * smaller. Each element with text points back to its lines, which keep their readings.
+ */
+export class Skeleton {
+  readonly document: Document = parseHTML("<html><head></head><body></body></html>").document;
+  readonly runs: ArticleLine[][] = [];
+  /** A suspect block with no more prose than this cannot be the article. */
+  private readonly littleProse: number;
+
+  constructor(page: Block) {
+    this.littleProse = Math.max(
+      Math.min(SMALL_BLOCK_CHARS, page.proseChars / 4),
+      page.clearChars / 2,
+    );
+    this.addBlock(this.document.body, page, { role: "text", suspect: null }, 0);
+  }
+
+  linesIn(content: Element): ArticleLine[] {
+    return Array.from(content.querySelectorAll(`[${RUN_ATTRIBUTE}]`)).flatMap(
+      (element) => this.runs[Number(element.getAttribute(RUN_ATTRIBUTE))] ?? [],
+    );
+  }
+
+  private addBlock(parent: Element, block: Block, outer: Position, level: number): void {
+    const { tag, children, isSuspect } = block;
+    if (isSuspect && block.proseChars <= this.littleProse) return;
+    const position = {
+      role: roleOf(tag.name) ?? outer.role,
+      suspect: isSuspect ? block : outer.suspect,
+    };
+    const name = KNOWN_TAGS.test(tag.name) ? tag.name : "div";
+    const isFlat = level > MAX_LEVELS || tag.name === "html" || tag.name === "body";
+    const element = isFlat ? parent : parent.appendChild(this.document.createElement(name));
+    const holdsText = !isFlat && children.length === 1 && TEXT_TAGS.test(name);
+    for (const child of children) {
+      if (!Array.isArray(child)) this.addBlock(element, child, position, level + 1);
+      else
+        this.addRun(
+          holdsText ? element : element.appendChild(this.document.createElement("p")),
+          child,
+          position,
+        );
+    }
+    for (const attribute of isFlat ? [] : ["class", "id"]) {
+      const value = tag.attributes[attribute];
+      if (value) element.setAttribute(attribute, value);
+    }
+  }
+
+  private addRun(element: Element, lines: Line[], position: Position): void {
+    element.setAttribute(RUN_ATTRIBUTE, String(this.runs.length));
+    this.runs.push(lines.map((line) => ({ ...line, ...position })));
+    // Readability scores by commas but misses Japanese ones. Of links it needs only the length.
+    const text = lines
+      .map((line) => line.paragraph.text)
+      .join(" ")
+      .replaceAll("、", ",");
+    const linkChars = lines.reduce((sum, line) => sum + line.linkChars, 0);
+    if (linkChars > 0)
+      element.appendChild(this.document.createElement("a")).append(text.slice(0, linkChars));
+    element.append(text.slice(linkChars));
+  }
+}
+
+function roleOf(tagName: string): Position["role"] | null {
+  if (/^h\d$/.test(tagName)) return "heading";
+  return tagName === "td" || tagName === "th" ? "cell" : null;
+}
