@@ -32,7 +32,7 @@ async function watchCurrentSentence(page: Page) {
     const seen = new Set<number>();
     // A resize observer runs after all else that a frame does, just before it is painted.
     const observer = new ResizeObserver(() => {
-      const row = document.querySelector("[data-testid$=-current]");
+      const row = document.querySelector("[data-testid^=sentence-][data-testid$=-current]");
       if (row?.checkVisibility({ opacityProperty: true })) {
         seen.add(Math.round(row.getBoundingClientRect().top));
       }
@@ -71,6 +71,9 @@ const BY_HAND = {
   },
   async key(page: Page) {
     await scroller(page).press("PageDown");
+  },
+  async "a screen reader"(page: Page) {
+    await sentence(page, 10).evaluate((row) => row.scrollIntoView());
   },
   async touch(page: Page) {
     const devTools = await page.context().newCDPSession(page);
@@ -167,6 +170,32 @@ test("from the middle, the text scrolls evenly back to its title", async ({ page
 
   await page.mouse.wheel(0, -400);
   await expect(scroller(page).getByRole("heading", { name: "Field notes" })).toBeInViewport();
+});
+
+test("quick skips back over unmeasured rows end with the sentence in view", async ({ page }) => {
+  await readText(page, numberedText(400));
+  await scrubTo(page, 0.6);
+  await expect.poll(() => currentIndex(page)).toBeGreaterThan(200);
+  for (let count = 0; count < 8; count++) await button(page, "Back 15 seconds").click();
+  await restingScrollTop(page);
+  await expect(current(page)).toBeInViewport({ ratio: 0.99 });
+  await expect(returnButton(page)).toBeHidden();
+});
+
+test("turning the screen keeps the sentence in view, and goes on following", async ({ page }) => {
+  await readText(page, numberedText(400));
+  await scrubTo(page, 1);
+  for (const [width, height] of [
+    [844, 390],
+    [1024, 1366],
+    [320, 568],
+  ]) {
+    await expectCurrent(page, 399);
+    await restingScrollTop(page);
+    await page.setViewportSize({ width, height });
+  }
+  await expectCurrent(page, 399);
+  await expect(returnButton(page)).toBeHidden();
 });
 
 test("with reduced motion the page moves in one step", async ({ page, speech }) => {

@@ -61,5 +61,7 @@ export function useSentenceWindow({ track, sentence }: Place): SentenceWindow {
 type Page = NonNullable<SentenceWindow["loaded"]>;
 
 function joinPages({ pages }: { pages: Page[] }): Page | undefined {
-  return pages[0] && { ...pages[0], sentences: pages.flatMap((page) => page.sentences) };
+  const sentences = pages.flatMap((page) => page.sentences);
+  // An item that has just been deleted reads as empty.
+  return sentences[0] && pages[0] && { opening: pages[0].opening, sentences };
 }

@@ -5,29 +5,37 @@ import { useStore } from "zustand";
 import type { SummaryState, Track, Variant } from "@/src/data/model";
 import { queryKeys } from "@/src/data/queryClient";
 import { useInFront } from "@/src/hooks/useInFront";
-import { refreshSummaryState, summaryProgressStore } from "@/src/services/summary/summaries";
+import {
+  isSummarySupported,
+  refreshSummaryState,
+  summaryProgressStore,
+} from "@/src/services/summary/summaries";
 import { getSummaryState } from "@/src/storage/summaries";
 import { TEN_MINUTES } from "@/src/text/timeline";
 
-/** Undefined for an item that is too short for a summary, and while the state is being read. */
-export function useSummaryState({ item, variant, extent }: Track): SummaryState | undefined {
+/** Null for an item that is too short for a summary, and undefined while the state is being read. */
+export function useSummaryState({ item, variant, extent }: Track): SummaryState | null | undefined {
   const long = variant === "summary" || extent.ticks > TEN_MINUTES;
   // Asked on each visit and return, since the model may have been downloaded or switched off.
   // Its key is not the item's, whose queries it invalidates and waits for.
-  const asked = useQuery({
+  useQuery({
     queryKey: ["summarySupport", item.id],
     queryFn: () => refreshSummaryState(item.id),
     enabled: useInFront() && long,
     staleTime: 0,
     gcTime: 0,
   });
-  const stored = useQuery({
+  const { data, isLoading } = useQuery({
     queryKey: [...queryKeys.item(item.id), "summaryState"],
-    queryFn: () => getSummaryState(item.id),
-    enabled: asked.isFetched,
+    async queryFn() {
+      // The page waits for this answer, so it does not wait for the write above.
+      const state = await getSummaryState(item.id);
+      return state === "none" && !(await isSummarySupported()) ? "unsupported" : state;
+    },
+    enabled: long,
     gcTime: 0,
   });
-  return stored.data ?? asked.data;
+  return isLoading ? undefined : (data ?? null);
 }
 
 export function useSummaryProgress(itemId: string): number {

@@ -22,7 +22,8 @@ export function PlayerBlock({ place, controls, beside }: Props): ReactElement {
   const { solid, onSolid: color } = useAppTheme().sources[item.sourceType];
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const glyph = height / fontScale < size.tallScreen ? size.playGlyphSmall : size.playGlyph;
+  const glyph =
+    !beside && height / fontScale < size.tallScreen ? size.playGlyphSmall : size.playGlyph;
 
   return (
     <View
@@ -74,7 +75,9 @@ const styles = StyleSheet.create({
   transport: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
-    columnGap: space.xl,
+    justifyContent: "space-evenly",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: size.column / 2,
   },
 });

@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -9,11 +9,14 @@ import { ReadyItem } from "@/src/components/reader/ReadyItem";
 import { TopBar } from "@/src/components/reader/TopBar";
 import { UnreadyItem } from "@/src/components/reader/UnreadyItem";
 import { layout, useAppTheme } from "@/src/components/theme";
-import type { RootStackParamList } from "@/src/hooks/navigation";
+import { useAppNavigation, type RootStackParamList } from "@/src/hooks/navigation";
 import { useShownItem } from "@/src/hooks/useShownItem";
 
 export function ReaderScreen(): ReactElement {
   const { itemId } = useRoute<RouteProp<RootStackParamList, "Reader">>().params;
+  const navigation = useAppNavigation();
+  // From iOS 26 a swipe anywhere goes back, which would take drags away from the scrubber.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   const shown = useShownItem(itemId);
   const page = [layout.fill, { backgroundColor: useAppTheme().colors.surface }];
 

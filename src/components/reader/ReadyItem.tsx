@@ -48,9 +48,11 @@ export function ReadyItem({ place }: { place: Place }): ReactElement {
           controls={controls}
           onHeadingInView={setHeadingInView}
           heading={
-            <ItemHeading item={item}>
-              {summary === "unsupported" && <Caption>{NO_SUMMARIES}</Caption>}
-            </ItemHeading>
+            summary === undefined ? null : (
+              <ItemHeading item={item}>
+                {summary === "unsupported" && <Caption>{NO_SUMMARIES}</Caption>}
+              </ItemHeading>
+            )
           }
         />
       </View>

@@ -2,7 +2,6 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { scrollerProps } from "@/src/components/reader/pageProps";
 import { SentenceRow } from "@/src/components/reader/SentenceRow";
 import { useFollowScroll } from "@/src/components/reader/useFollowScroll";
 import { size, space } from "@/src/components/theme";
@@ -41,21 +40,20 @@ export function SentenceList(props: Props): ReactElement {
   // The first sentence is shown under the heading, from the very top.
   const [openingRow] = useState(openingIndex === 0 ? 0 : rowOf(openingIndex));
 
-  const { listProps, onHand } = useFollowScroll<Row>({
+  const followProps = useFollowScroll<Row>({
     row: following ? (index === 0 && !playing ? rowOf(-1) : rowOf(index)) : null,
     speakingMs: playing ? ticksToSeconds(tickEnd - tickStart, rate) * 1000 : null,
     openingRow,
     onOutOfReach: window.reopen,
-    onScroll(offset, byHand) {
-      if (byHand) controls.setFollowing(false);
+    onScroll(offset, byListener) {
+      if (byListener) controls.setFollowing(false);
       onHeadingInView(firstIndex === 0 && offset < size.target);
     },
   });
 
   return (
     <FlashList
-      {...listProps}
-      {...scrollerProps(onHand)}
+      {...followProps}
       data={rows}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -14,12 +14,13 @@ import { useSentenceWindow } from "@/src/hooks/useSentenceWindow";
 interface Props {
   place: Place;
   controls: ReaderControls;
-  heading: ReactElement;
+  /** The text waits while this is null, so that it does not shift once it has appeared. */
+  heading: ReactElement | null;
   onHeadingInView: (inView: boolean) => void;
 }
 
 /** The text of one track. A far jump mounts a new list, which opens right at its sentence. */
-export function TextPage({ controls, ...listProps }: Props): ReactElement {
+export function TextPage({ controls, heading, ...listProps }: Props): ReactElement {
   const window = useSentenceWindow(listProps.place);
   const { loaded } = window;
   // Scrolling would take the row under a screen reader's focus away, and make it speak.
@@ -43,7 +44,7 @@ export function TextPage({ controls, ...listProps }: Props): ReactElement {
 
   return (
     <View style={layout.fill}>
-      {loaded && (
+      {loaded && heading && (
         <SentenceList
           {...listProps}
           key={loaded.opening.key}
@@ -51,6 +52,7 @@ export function TextPage({ controls, ...listProps }: Props): ReactElement {
           sentences={loaded.sentences}
           openingIndex={loaded.opening.index}
           window={window}
+          heading={heading}
         />
       )}
       {!following && (

@@ -3,8 +3,8 @@ import type { PressableProps, ScrollViewProps } from "react-native";
 /** Calls `onHand` when the listener does something that may scroll the page. */
 export function scrollerProps(
   onHand: () => void,
-): Pick<ScrollViewProps, "onScrollBeginDrag" | "scrollsToTop"> {
-  return { onScrollBeginDrag: onHand, scrollsToTop: false };
+): Pick<ScrollViewProps, "onScrollBeginDrag" | "onScrollEndDrag"> {
+  return { onScrollBeginDrag: onHand, onScrollEndDrag: onHand };
 }
 
 export function sentenceProps(marked: boolean): PressableProps {
