@@ -42,7 +42,6 @@ export const phone = {
 
   /** Silent, with no session and the usual voices. The adapters last as long as the test file. */
   async reset() {
-    mediaSession.listen(() => {});
     engine.reset();
     nativePlayer.failing = null;
     nativePlayer.answerAtLast();

@@ -49,9 +49,8 @@ export class UtteranceQueue {
     this.engine.stop();
   }
 
+  /** The stale-callback guard: an event counts only for its own entry, and only while that is queued. */
   private handle(entry: Entry, event: UtteranceEvent): void {
-    // The stale-callback guard: an utterance that was cleared or has ended moves nothing.
-    if (!this.entries.includes(entry)) return;
     if (event === "failed") {
       // Android synthesises ahead, so a later utterance can fail while this one is still heard.
       entry.state = "failed";

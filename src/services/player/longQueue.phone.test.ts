@@ -1,0 +1,53 @@
+import { setFlagsFromString } from "node:v8";
+import { runInNewContext } from "node:vm";
+
+import { player } from "@/src/services/player";
+import { resetDatabase, sqlite } from "@/test-support/database";
+import { addItem, does, hear, line, notices, range, speaking } from "@/test-support/listening";
+import { phone } from "@/test-support/phone";
+
+jest.useFakeTimers();
+
+const ITEMS = 16;
+/** Two seconds each: half an hour. */
+const SENTENCES = 900;
+
+setFlagsFromString("--expose-gc");
+const collectGarbage = runInNewContext("gc");
+
+function footprint() {
+  phone.engine.heard = [];
+  phone.session.calls = [];
+  collectGarbage();
+  return {
+    listeners: phone.listenerCount(),
+    timers: jest.getTimerCount(),
+    bytes: process.memoryUsage().heapUsed,
+  };
+}
+
+test("an eight-hour queue speaks every sentence once, with listeners and memory flat", async () => {
+  await resetDatabase();
+  const ids = range(ITEMS).map((index) => String.fromCharCode(65 + index));
+  for (const id of ids) await addItem(id, SENTENCES);
+  sqlite().pragma("synchronous = OFF");
+  await does(() => player.playItem("A"));
+
+  const footprints = [];
+  for (const id of ids) {
+    footprints.push(footprint());
+    for (const index of range(SENTENCES)) {
+      expect([speaking(), phone.lockScreen().playing]).toEqual([line(id, index), true]);
+      jest.advanceTimersByTime(2000);
+      phone.playTrackFor(2);
+      await hear();
+    }
+  }
+
+  expect([speaking(), notices()]).toEqual([null, ["All caught up"]]);
+  // The first hours warm the engine's own caches.
+  const [early, late] = [footprints[4], footprints.at(-1)];
+  expect([late.listeners, late.timers]).toEqual([early.listeners, early.timers]);
+  // Keeping even one small object for each sentence would take more.
+  expect(late.bytes - early.bytes).toBeLessThan(11 * SENTENCES * 100);
+}, 300_000);

@@ -1,0 +1,177 @@
+import { changeSettings } from "@/src/services/library/settings";
+import { saveSummary } from "@/src/storage/summaries";
+import { resetDatabase } from "@/test-support/database";
+import {
+  addItem,
+  does,
+  forgetPlayback,
+  hear,
+  hearAll,
+  heard,
+  line,
+  lines,
+  placeAt,
+  range,
+  readState,
+  savedIndex,
+  speaking,
+  state,
+  tap,
+  wait,
+} from "@/test-support/listening";
+import { phone } from "@/test-support/phone";
+import { hooks } from "@/test-support/sqlite/nativeModule";
+import { split } from "@/test-support/sqlite/samples";
+
+import { player } from ".";
+
+jest.useFakeTimers();
+
+beforeEach(async () => {
+  await forgetPlayback();
+  await resetDatabase();
+});
+
+async function skip(seconds, from) {
+  await does(() => player.skip(seconds, from));
+  await wait(1);
+}
+
+test("a tap reaches the engine while the database is busy", async () => {
+  await addItem("A", 100);
+  const place = await placeAt("A", 70);
+  let answer;
+  const busy = new Promise((resolve) => (answer = resolve));
+  hooks.beforeStatement = () => busy;
+  await does(() => player.playFrom(place));
+  expect([speaking(), state()]).toEqual([line("A", 70), ["playing", "A", 70]]);
+  await does(answer);
+});
+
+test.each([100, 5000])("moving on in %d sentences costs one write each", async (count) => {
+  await addItem("A", count);
+  await tap("A", 10);
+  const statements = [];
+  hooks.beforeStatement = async (sql) => void statements.push(sql.trim().split(" ", 3).join(" "));
+  await hear(10);
+  expect(statements).toEqual(Array(10).fill("REPLACE INTO progress"));
+});
+
+test.each([
+  [1, 15, 27],
+  [1, -15, 12],
+  [2, 15, 35],
+  [0.8, -15, 14],
+])(
+  "at %d×, %d s from sentence 20 of two seconds each is sentence %d",
+  async (rate, seconds, index) => {
+    await changeSettings({ rate });
+    await addItem("A", 60);
+    await tap("A", 20);
+    await skip(seconds);
+    expect(speaking()).toBe(line("A", index));
+  },
+);
+
+test("+15 s three times quickly moves 45 s and speaks once", async () => {
+  await addItem("A", 60);
+  await tap("A", 0);
+  for (let presses = 0; presses < 3; presses++) {
+    await does(() => player.skip(15));
+    await does(() => jest.advanceTimersByTime(250));
+  }
+  await wait(1);
+  expect(heard()).toEqual(lines("A", 0, 22));
+});
+
+test("three lock-screen presses that arrive together move 45 s and speak once", async () => {
+  await addItem("A", 60);
+  await tap("A", 0);
+  await does(() => range(3).map(() => phone.press("forward")));
+  expect(heard()).toEqual(lines("A", 0, 22));
+});
+
+test("every +15 s leaves a sentence of 40 seconds", async () => {
+  await addItem("A", `${"あ".repeat(299)}。`.repeat(4));
+  await tap("A", 0);
+  await does(() => [player.skip(15), player.skip(15)]);
+  expect(state()).toEqual(["playing", "A", 2]);
+});
+
+test("−15 s gets back past a long rule", async () => {
+  await addItem("A", `One.\n\n${"* ".repeat(140)}\n\nTwo.`);
+  await tap("A", 2);
+  await skip(-15);
+  expect(speaking()).toBe("One.");
+});
+
+test("skips clamp at both ends, and never finish the item", async () => {
+  await addItem("A", 3);
+  await tap("A", 1);
+  await skip(-15);
+  await skip(15);
+  await skip(15);
+  expect([heard(), await readState("A")]).toEqual([lines("A", 1, 0, 2, 2), "unread"]);
+});
+
+test("while paused, skips and scrubs move the place and stay paused", async () => {
+  await addItem("A", 60);
+  await tap("A", 0);
+  await does(() => player.pause());
+  await skip(15);
+  expect([state(), await savedIndex("A")]).toEqual([["paused", "A", 7], 7]);
+  await does(() => player.scrub(1));
+  expect([state(), speaking()]).toEqual([["paused", "A", 59], null]);
+});
+
+test("a tap overrules a skip that is still being looked up", async () => {
+  await addItem("A", 60);
+  await tap("A", 0);
+  const place = await placeAt("A", 30);
+  await does(() => [player.skip(15), player.playFrom(place)]);
+  await wait(1);
+  expect(heard()).toEqual(lines("A", 0, 30));
+});
+
+test("skipping in another item moves its saved place and leaves playback alone", async () => {
+  await addItem("A", 60);
+  await addItem("B", 60);
+  await tap("A", 3);
+  const shown = await placeAt("B", 0);
+  await does(() => [player.skip(15, shown), player.skip(15, shown)]);
+  expect([heard(), speaking(), await savedIndex("B")]).toEqual([[line("A", 3)], line("A", 3), 15]);
+});
+
+describe("the summary", () => {
+  beforeEach(async () => {
+    await addItem("A", 1);
+    await addItem("B", 100, "Long read");
+    await saveSummary("B", 9000, split(lines("S", ...range(10)).join("\n\n")));
+  });
+
+  test("switching maps the place in proportion, and the lock screen follows", async () => {
+    await tap("B", 55);
+    await does(() => player.switchVariant("summary"));
+    expect(speaking()).toBe(line("S", 5));
+    expect(phone.lockScreen().duration).toBeCloseTo(20, 0);
+    await hear(2);
+    await does(() => player.pause());
+    await does(() => player.switchVariant("original"));
+    expect([state(), speaking()]).toEqual([["paused", "B", 70], null]);
+  });
+
+  test("switching there and straight back returns to the very sentence", async () => {
+    await tap("B", 58);
+    await does(() => player.switchVariant("summary"));
+    await does(() => player.switchVariant("original"));
+    expect(speaking()).toBe(line("B", 58));
+  });
+
+  test("as the default view it plays on auto-continue, and finishing it finishes the item", async () => {
+    await tap("A", 0);
+    await changeSettings({ defaultVariant: "summary" });
+    await hearAll();
+    expect(heard()).toEqual([line("A", 0), "Long read", ...lines("S", ...range(10))]);
+    expect(await readState("B")).toBe("read");
+  });
+});

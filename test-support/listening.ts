@@ -1,0 +1,76 @@
+import { announceChange } from "@/src/services/library/changes";
+import { settingsStore } from "@/src/services/library/settings";
+import { noticeStore } from "@/src/services/notices";
+import { player } from "@/src/services/player";
+import { getItem, saveReadyItem } from "@/src/storage/items";
+import { loadPlace } from "@/src/storage/progress";
+import { DEFAULT_SETTINGS } from "@/src/storage/settings";
+import { getTrack, readSentences } from "@/src/storage/tracks";
+import { phone } from "@/test-support/phone";
+import { source, split } from "@/test-support/sqlite/samples";
+
+/** With a one-letter id, 29 characters and a line end: two seconds at 1.0×. */
+export const line = (id, index) => `Item ${id} reads its line ${String(index).padStart(6, "0")}.`;
+
+export const lines = (id, ...indexes) => indexes.map((index) => line(id, index));
+
+export const range = (count) => [...Array(count).keys()];
+
+/** Its title is its first words unless one is given, so that no title is announced. */
+export async function addItem(id, content, title = undefined) {
+  const text = typeof content === "number" ? lines(id, ...range(content)).join("\n\n") : content;
+  await saveReadyItem(source(id, { title: title ?? text.slice(0, 20) }), split(text));
+  await announceChange();
+}
+
+export async function placeAt(id, index, variant = "original") {
+  const track = await getTrack(id, variant);
+  const [sentence] = await readSentences(track, index, 1);
+  return { track, sentence };
+}
+
+/** Does something, and lets all that follows from it happen. No time passes. */
+export async function does(action) {
+  await action();
+  await phone.settle();
+}
+
+export const tap = (id, index) => does(async () => player.playFrom(await placeAt(id, index)));
+
+export async function hear(count = 1) {
+  for (let heard = 0; heard < count; heard++) await does(() => phone.engine.finish());
+}
+
+export async function hearAll() {
+  while (phone.engine.speaking) await hear();
+}
+
+/** Time passes, in steps small enough for each timer's work to finish before the next is due. */
+export async function wait(seconds) {
+  for (let waited = 0; waited < seconds; waited++) await does(() => jest.advanceTimersByTime(1000));
+}
+
+export const speaking = () => phone.engine.speaking?.text ?? null;
+
+export const heard = () => phone.engine.heard.map(({ text }) => text);
+
+export const notices = () => noticeStore.getState().notices.map(({ message }) => message);
+
+export function state() {
+  const { status, place } = player.store.getState();
+  return [status, place?.track.item.id ?? null, place?.sentence.index ?? null];
+}
+
+export const savedIndex = async (id) => (await loadPlace(id)).sentence.index;
+
+export const readState = async (id) => (await getItem(id)).readState;
+
+/** Forgets what is in memory, as a launch does. The stored data stay. */
+export async function forgetPlayback() {
+  await does(() => player.stop());
+  player.store.setState({ place: null });
+  settingsStore.setState(DEFAULT_SETTINGS);
+  await phone.reset();
+  await announceChange();
+  noticeStore.setState({ notices: [] });
+}
