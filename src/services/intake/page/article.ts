@@ -1,16 +1,18 @@
 import { Readability } from "@mozilla/readability";
 
 import type { Block } from "@/src/services/intake/page/outline";
-import { type ArticleLine, Skeleton } from "@/src/services/intake/page/skeleton";
+import { type ArticleLine, charsOf, Skeleton } from "@/src/services/intake/page/skeleton";
 import { MAX_RAW_CHARS, tooLongError } from "@/src/text/limits";
 
 /** A page of more blocks is a book or a vast table, which Readability would take minutes over. */
 const MAX_SCORED_RUNS = 10_000;
+const LEAST_SHARE_OF_MARKED = 0.7;
 
 /** The lines of the part of a page that Readability takes for its article. */
 export function articleOf(page: Block): ArticleLine[] {
   if (page.proseChars > MAX_RAW_CHARS) throw tooLongError();
-  const skeleton = new Skeleton(markedArticleIn(page, page.proseChars / 2) ?? page);
+  const marked = markedArticleIn(page, page.proseChars / 2);
+  const skeleton = new Skeleton(marked ?? page);
   if (skeleton.runs.length > MAX_SCORED_RUNS) return skeleton.runs.flat();
   const content = new Readability(skeleton.document, {
     serializer: (node) => node as Element,
@@ -20,7 +22,10 @@ export function articleOf(page: Block): ArticleLine[] {
     // Lines of links are dropped one by one later, not with the prose around them.
     linkDensityModifier: 0.3,
   }).parse()?.content;
-  return content ? skeleton.linesIn(content) : [];
+  const lines = content ? skeleton.linesIn(content) : [];
+  // Of an article that is laid out in several columns or chunks, Readability may take just one.
+  const isPartial = marked !== null && charsOf(lines) < marked.clearChars * LEAST_SHARE_OF_MARKED;
+  return isPartial ? skeleton.runs.flat() : lines;
 }
 
 /** The innermost block that the page marks as its article, if it holds more prose than `least`. */
@@ -29,6 +34,8 @@ function markedArticleIn(block: Block, least: number): Block | null {
     (child): child is Block => !Array.isArray(child) && child.proseChars > least,
   );
   const { name, attributes } = block.tag;
-  const isMarked = name === "article" || name === "main" || attributes.itemprop === "articleBody";
+  const isMarked = [name, attributes.role, attributes.id].some(
+    (mark) => mark === "article" || mark === "main",
+  );
   return (inner && markedArticleIn(inner, least)) ?? (isMarked ? block : null);
 }

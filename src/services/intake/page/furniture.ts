@@ -20,6 +20,7 @@ const FURNITURE_NAMES = new RegExp(
 );
 /** Such classes tell of a state or a topic, not of what the element is: "has-ads", "tag-cookies". */
 const STATE_CLASSES = /(?:^|\s)(?:has|with|no|is|tag|category|hljs)[-_]\S+/g;
+const ANCHOR_TAGS = /^(?:a|h\d|section|span)$/;
 const ORNAMENT_CLASSES = /editsection|noprint|headerlink|material-(?:icons|symbols)/;
 const LINK_HINT_CLASSES = /sr-only|screen-reader|visually-?hidden/;
 const HIDING_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
@@ -46,18 +47,19 @@ export function isOrnament({ attributes }: Tag, isLink: boolean): boolean {
 }
 
 /** Whether a tag says that it is navigation, a caption, a byline, an advert or the like. */
-export function looksLikeFurniture({ name, attributes }: Tag): boolean {
+export function looksLikeFurniture(tag: Tag): boolean {
+  const { name, attributes } = tag;
   if (FURNITURE_TAGS.has(name) || attributes["aria-hidden"] === "true") return true;
   if (attributes.role !== undefined && FURNITURE_ROLES.test(attributes.role)) return true;
-  // A section's id is often made from its heading: "cookies", "related-work".
-  const id = /^(?:h\d|section|span|a)$/.test(name) ? undefined : attributes.id;
-  return (
-    isFurnitureName(attributes.class) || isFurnitureName(id) || isFurnitureName(attributes.itemprop)
-  );
-}
-
-function isFurnitureName(names: string | undefined): boolean {
-  if (names === undefined) return false;
+  const names = namesOf(tag);
+  if (names === "") return false;
   const hyphenated = names.replace(/[a-z](?=[A-Z])/g, "$&-").toLowerCase();
   return FURNITURE_NAMES.test(hyphenated.replace(STATE_CLASSES, ""));
+}
+
+/** The names that a site's template gave a tag. */
+export function namesOf({ name, attributes }: Tag): string {
+  // A section's id is often made from its heading instead: "cookies", "related-work".
+  const id = ANCHOR_TAGS.test(name) ? "" : attributes.id;
+  return `${attributes.class ?? ""} ${id ?? ""} ${attributes.itemprop ?? ""}`.trim();
 }

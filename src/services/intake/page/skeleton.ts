@@ -1,5 +1,6 @@
 import { parseHTML } from "linkedom";
 
+import { namesOf } from "@/src/services/intake/page/furniture";
 import type { Line } from "@/src/services/intake/page/lineWriter";
 import type { Block } from "@/src/services/intake/page/outline";
 
@@ -12,9 +13,13 @@ interface Position {
 
 export type ArticleLine = Line & Position;
 
+export function charsOf(lines: Line[]): number {
+  return lines.reduce((sum, line) => sum + line.paragraph.text.length, 0);
+}
+
 /** Tags that Readability scores or cleans by name. It gets any other block as a div. */
 const KNOWN_TAGS =
-  /^(?:article|blockquote|d[dlt]|form|h\d|li|main|[ou]l|p|pre|section|t(?:able|body|head|[dhr]))$/;
+  /^(?:article|blockquote|d[dlt]|form|h\d|li|main|[ou]l|pre|section|t(?:able|body|head|[dhr]))$/;
 const TEXT_TAGS = /^(?:d[dt]|h\d|li|p|pre|t[dh])$/;
 const RUN_ATTRIBUTE = "data-run";
 const SMALL_BLOCK_CHARS = 400;
@@ -52,10 +57,11 @@ export class Skeleton {
       role: roleOf(tag.name) ?? outer.role,
       suspect: isSuspect ? block : outer.suspect,
     };
-    const name = KNOWN_TAGS.test(tag.name) ? tag.name : "div";
+    const isOneRun = children.length === 1 && Array.isArray(children[0]);
+    const name = (tag.name === "p" ? isOneRun : KNOWN_TAGS.test(tag.name)) ? tag.name : "div";
     const isFlat = level > MAX_LEVELS || tag.name === "html" || tag.name === "body";
     const element = isFlat ? parent : parent.appendChild(this.document.createElement(name));
-    const holdsText = !isFlat && children.length === 1 && TEXT_TAGS.test(name);
+    const holdsText = !isFlat && isOneRun && TEXT_TAGS.test(name);
     for (const child of children) {
       if (!Array.isArray(child)) this.addBlock(element, child, position, level + 1);
       else
@@ -65,10 +71,7 @@ export class Skeleton {
           position,
         );
     }
-    for (const attribute of isFlat ? [] : ["class", "id"]) {
-      const value = tag.attributes[attribute];
-      if (value) element.setAttribute(attribute, value);
-    }
+    if (!isFlat) element.setAttribute("class", namesOf(tag));
   }
 
   private addRun(element: Element, lines: Line[], position: Position): void {
