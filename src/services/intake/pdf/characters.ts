@@ -13,7 +13,9 @@ const LOOSE_ACCENT = /([´¨¸˜])([aceinouyıACEINOU])/g;
 const OTHER_BULLET = /^[\ue000-\uf8ff\u0080-\u009f◆◇○□▶►▸➢➤✓✔❖∙·]\s*/;
 const UNREADABLE = /[\p{Cc}\p{Co}\p{Cn}\p{Cs}\ufffd]/gu;
 /** The dots that lead to a page number in a table of contents. */
-const LEADER = /(?:[.·] ?){6,}/g;
+const LEADER = /(?:[.·] ?){5,}/g;
+
+const ENOUGH_TO_JUDGE = 40;
 
 function plainForm(form: string): string {
   const at = EXCEPTIONS.indexOf(form);
@@ -27,7 +29,8 @@ function plainForm(form: string): string {
 function closeUp(text: string): string {
   return text.replace(/ +/g, (spaces, at: number) => {
     const [before, after] = [text.charAt(at - 1), text.charAt(at + spaces.length)];
-    return hasJapanese(before) && hasJapanese(after) ? "" : " ";
+    const isWide = (char: string): boolean => hasJapanese(char) || /[―…‥]/.test(char);
+    return isWide(before) && isWide(after) && hasJapanese(before + after) ? "" : " ";
   });
 }
 
@@ -43,7 +46,8 @@ export function tidyLine(text: string): string {
     )
     .replace(OTHER_BULLET, "• ")
     .replace(UNREADABLE, "")
-    .replace(LEADER, " ");
+    .replace(LEADER, "… ")
+    .replaceAll("‐", "-");
   return closeUp(clean).normalize("NFC").trim();
 }
 
@@ -65,9 +69,10 @@ function countLeaps(text: string): number {
 /** Whether the fonts fail to say which characters they draw, so that the text is nonsense. */
 export function isGarbled(raw: string): boolean {
   const text = raw.replace(/[ .\d_-]+/g, "");
-  const strange = count(text, UNREADABLE) + count(text, /[\u00a1-\u00ff]{4,}/g) + countLeaps(text);
-  if (strange > 0.15 * text.length) return true;
-  if (text.length < 40) return false;
+  if (count(text, UNREADABLE) + countLeaps(text) > 0.15 * text.length) return true;
+  if (text.length < ENOUGH_TO_JUDGE) return false;
+  // The bytes of another encoding, taken for accented letters.
+  if (count(text, /[\u00a1-\u00ff]{4,}/g) > text.length / 4) return true;
   // A shifted alphabet has lost its vowels, or become punctuation.
   const letters = count(text, /[a-z]+/gi);
   if (letters > text.length / 2) return count(text, /[aeiouy]+/gi) < 0.22 * letters;

@@ -1,4 +1,4 @@
-import type { Line } from "./lines";
+import type { Line } from "./line";
 import { bodySizeOf } from "./typography";
 
 /** The lines at one height of a page, such as the left, middle and right of a footer. */
@@ -15,11 +15,10 @@ const MAX_ROWS = 3;
 const SET_APART = 1.6;
 /** Left and right pages have their own heads, and a chapter's first page has none. */
 const PAGES_AROUND = 4;
-const ROMAN = "(?=[ivx])x{0,3}(?:i[vx]|v?i{0,3})";
-const PAGE_NUMBER = new RegExp(
-  `^[-–—―(\\[ ]*(?:page |p\\. ?)?(\\d{1,4}|${ROMAN})(?: ?(?:/|of) ?\\d{1,4})? ?(?:ページ|頁)?[-–—―)\\] ]*$`,
-  "i",
-);
+/** Those of a preface are all taken as 1, so that its heads are equal. */
+const ROMAN_NUMBER = /^(?=[ivx])x{0,3}(?:i[vx]|v?i{0,3})$/;
+const PAGE_NUMBER =
+  /^[-–—―([ ]*(?:page |p\. ?)?(\d{1,4})(?: ?(?:\/|of) ?\d{1,4})? ?(?:ページ|頁)?[-–—―)\] ]*$/i;
 const TIME_STAMP = /^\d{1,4}[/.-]\d\d?[/.-]\d{1,4},? \d\d?:\d\d(?: [AP]M)?$/;
 
 function rowsOf(lines: Line[]): Row[] {
@@ -51,7 +50,9 @@ function edgesOf(lines: Line[]): Row[][] {
     return [outermost(rows), outermost([...rows].reverse())];
   });
   for (const row of edges.flat()) {
-    row.text = row.lines.map(({ text }) => text.normalize("NFKC")).join(" ");
+    row.text = row.lines
+      .map(({ text }) => text.normalize("NFKC").replace(ROMAN_NUMBER, "1"))
+      .join(" ");
   }
   return edges;
 }

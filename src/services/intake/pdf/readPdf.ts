@@ -7,9 +7,10 @@ import { MAX_CHARS, tooLongError } from "@/src/text/limits";
 import type { Paragraph } from "@/src/text/paragraph";
 
 import { isGarbled } from "./characters";
-import { linesOf, type Line } from "./lines";
+import type { Line } from "./line";
 import { withoutMargins } from "./margins";
 import { openDocument } from "./openDocument";
+import { linesOf } from "./pageLines";
 import { paragraphsOfLines } from "./paragraphs";
 import { runsOf, type TextItem } from "./runs";
 
@@ -53,21 +54,32 @@ async function readItems(
     .getReader();
   const items: TextItem[] = [];
   let chars = 0;
-  for (;;) {
-    await pause();
-    const { done, value } = await reader.read();
-    if (done) return items;
-    for (const item of value.items) {
-      items.push(item);
-      chars += item.str.length;
+  try {
+    for (;;) {
+      await pause();
+      const { done, value } = await reader.read();
+      if (done) return items;
+      for (const item of value.items) {
+        items.push(item);
+        chars += item.str.length;
+      }
+      if (chars > MAX_UNTRIMMED_CHARS) throw tooLongError();
     }
-    if (chars > MAX_UNTRIMMED_CHARS) throw tooLongError();
+  } catch (error) {
+    // A stream that is left unread would keep the document from closing.
+    await reader.cancel(error);
+    throw error;
   }
 }
 
 /** Templates and printer drivers leave stale titles, so one counts only if the text has it too. */
 async function titleOf(pdf: PDFDocumentProxy, opening: Line[]): Promise<string | null> {
-  const { Title: title } = (await pdf.getMetadata()).info as { Title?: unknown };
+  // Damaged metadata costs only the title.
+  const info = await pdf.getMetadata().then(
+    ({ info }) => info,
+    () => ({}),
+  );
+  const title = "Title" in info ? info.Title : null;
   if (typeof title !== "string" || !isSpeakable(title)) return null;
   const squeeze = (text: string): string => text.normalize("NFKC").replace(/\s/g, "").toLowerCase();
   const isShown = squeeze(opening.map(({ text }) => text).join("")).includes(squeeze(title));

@@ -16,7 +16,7 @@ export interface Run {
   text: string;
   size: number;
   vertical: boolean;
-  afterSpace: boolean;
+
   left: number;
   right: number;
   top: number;
@@ -45,15 +45,17 @@ function mainTurns(items: TextItem[]): number {
 }
 
 /** Null for text that faces another way: a stamp down the margin, the label of a chart's axis. */
-function place(item: TextItem, pageTurns: number, afterSpace: boolean): Run | null {
+function place(item: TextItem, pageTurns: number): Run | null {
   const [, , c = 0, d = 0, e = 0, f = 0] = item.transform;
   const x = [e, f, -e, -f][pageTurns] ?? e;
   const y = [-f, e, f, -e][pageTurns] ?? -f;
   const size = Math.hypot(c, d);
+  // Only a gap makes a space: an unused soft hyphen arrives as one of no width.
+  const text = mendGlyphs(item.str.trimStart());
   const run = (vertical: boolean, left: number, top: number, length: number): Run => {
     const [width, height] = vertical ? [size, length] : [length, size];
     const [right, bottom] = [left + width, top + height];
-    return { text: mendGlyphs(item.str), size, vertical, afterSpace, left, right, top, bottom };
+    return { text, size, vertical, left, right, top, bottom };
   };
   const turns = (turnsOf(item.transform) - pageTurns + 4) % 4;
   if (turns === 3) return run(true, x - (1 - ASCENT) * size, y, item.width);
@@ -70,13 +72,14 @@ function isBeside(a: Run | undefined, b: Run | undefined): boolean {
 function isStacked(a: Run | undefined, b: Run | undefined): boolean {
   if (a === undefined || b === undefined || !hasJapanese(a.text + b.text)) return false;
   const isInLine = Math.abs(a.left + a.right - b.left - b.right) < a.size;
-  return isInLine && b.top > a.top + a.size / 4 && b.top < a.bottom + a.size;
+  return isInLine && b.top > a.top + a.size / 4 && b.top < a.bottom + 1.2 * a.size;
 }
 
 /** Browsers and word processors write vertically by stacking horizontal glyphs, one at a time. */
 function markStackedGlyphs(runs: Run[]): void {
   const loose = runs.map((run, i) => {
-    const isOneSquare = run.right - run.left < 1.3 * run.size;
+    if (run.vertical) return run;
+    const isOneSquare = run.text.trim().length === 1 || run.right - run.left < 1.3 * run.size;
     return isOneSquare && !isBeside(runs[i - 1], run) && !isBeside(run, runs[i + 1])
       ? run
       : undefined;
@@ -114,10 +117,10 @@ function repeats(run: Run, before: Run | undefined): boolean {
 export function runsOf(items: TextItem[]): Run[] {
   const turns = mainTurns(items);
   const runs: Run[] = [];
-  items.forEach((item, i) => {
-    const run = item.str.trim() === "" ? null : place(item, turns, items[i - 1]?.str === " ");
+  for (const item of items) {
+    const run = item.str.trim() === "" ? null : place(item, turns);
     if (run !== null && !repeats(run, runs.at(-1))) runs.push(run);
-  });
+  }
   markStackedGlyphs(runs);
   return withoutFurigana(runs);
 }

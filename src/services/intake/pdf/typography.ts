@@ -1,4 +1,4 @@
-import type { Line } from "./lines";
+import { isSameSize, type Line } from "./line";
 
 /** How a document is set. */
 export interface Typography {
@@ -9,10 +9,6 @@ export interface Typography {
 
 const USUAL_LEADING = 1.4;
 const MAX_LEADING = 3;
-
-export function isSameSize(a: { size: number }, b: { size: number }): boolean {
-  return Math.abs(a.size - b.size) < 0.095 * Math.max(a.size, b.size);
-}
 
 /** Finds the value that carries the most text. */
 class Poll {
@@ -44,8 +40,10 @@ export function measureType(lines: Line[]): Typography {
     leadings.set(Math.round(line.size), poll);
     poll.add(step, line);
   });
-  return {
-    bodySize: bodySizeOf(lines),
-    leadingOf: ({ size }) => leadings.get(Math.round(size))?.winner ?? USUAL_LEADING,
-  };
+  const bodySize = bodySizeOf(lines);
+  const leadingAt = (size: number): number =>
+    leadings.get(Math.round(size))?.winner ?? USUAL_LEADING;
+  // A size that only headings have would take the gap after them for its step.
+  const widest = Math.max(leadingAt(bodySize), USUAL_LEADING);
+  return { bodySize, leadingOf: ({ size }) => Math.min(leadingAt(size), widest) };
 }

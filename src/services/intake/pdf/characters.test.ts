@@ -1,0 +1,43 @@
+import { isGarbled, mendGlyphs, tidyLine } from "./characters";
+
+test.each([
+  ["⼀⼈の⻑い⼾⼝と⿊い⾨", "一人の長い戸口と黒い門"],
+  ["﹁はい︑そう︵たぶん︶︙︕︖﹂︒", "「はい、そう（たぶん）…！？」。"],
+  ["the oﬃce staﬀ", "the office staff"],
+  ["全角（ＡＢＣ）！？，．①㎡", "全角（ＡＢＣ）！？，．①㎡"],
+])("the glyphs %s are the characters %s", (glyphs, characters) => {
+  expect(mendGlyphs(glyphs)).toBe(characters);
+});
+
+test.each([
+  ["円 柱 に Linux を", "円柱に Linux を"],
+  ["a na¨ıve caf´e", "a naïve café"],
+  ["\uf0b7 A lamp\u0000", "• A lamp"],
+  ["か\u3099っこう", "がっこう"],
+])("the line %p is tidied to %p", (line, tidy) => {
+  expect(tidyLine(line)).toBe(tidy);
+});
+
+test.each([
+  ["a shifted alphabet", "7KH WLGH FRPHV LQ WZLFH D GD\\ DQG JRHV RXW DV RIWHQ DV WKDW"],
+  [
+    "glyphs numbered as they came",
+    '!"# $%&# \'()#* %+ $,%\'# - &-. -+& /(#* (0$ -* (1$#+ !"#"#!&\'!"#',
+  ],
+  ["Japanese glyph numbers", "ߓͷࣄ຿ॴ͸ീ࣌ʹ։͖ɺ࠷ॳͷધ͸͙͢ʹग़Δɻ"],
+  ["private characters", "\ue001\ue002\ue003 \ue004\ue002"],
+  ["another encoding's bytes", "Îãëàâëåíèå ".repeat(5)],
+])("%s is garbled", (_, text) => {
+  expect(isGarbled(text)).toBe(true);
+});
+
+test.each([
+  "The tide comes in twice a day, and goes out as often as that.",
+  "港の事務所は八時に開き、最初の船はそのすぐ後に沖へ向かって出て行くことになっている。",
+  "Прилив бывает дважды в сутки, и отлив тоже бывает дважды.",
+  "1,204 (12%) $3,310 (8%) 77.5 / 80.1 ".repeat(9),
+  "PDF",
+  "",
+])("%p is not garbled", (text) => {
+  expect(isGarbled(text)).toBe(false);
+});
