@@ -1,5 +1,5 @@
 import type { Sentence } from "@/src/data/model";
-import { TEN_MINUTES } from "@/src/text/timeline";
+import { TEN_MINUTES, TICKS_PER_CHAR } from "@/src/text/timeline";
 
 import { chunksOf } from "./chunks";
 import { fitTenMinutes, ticksOf, wholeSentencesOf } from "./fit";
@@ -14,8 +14,13 @@ const ROUND_SHARE = 0.9;
 
 /** Ten minutes in this text's own characters: 4,500 Japanese, 9,000 English, or between if mixed. */
 export function targetCharsOf(sentences: Sentence[]): number {
-  const chars = sentences.reduce((sum, { text }) => sum + text.length, 0);
-  return Math.floor((TEN_MINUTES * chars) / ticksOf(sentences));
+  let chars = 0;
+  let ticks = 0;
+  for (const { text, language } of sentences) {
+    chars += text.length;
+    ticks += text.length * TICKS_PER_CHAR[language];
+  }
+  return Math.floor((TEN_MINUTES * chars) / ticks);
 }
 
 /** Summarises chunk by chunk, and then the summary itself while that is still too long. */

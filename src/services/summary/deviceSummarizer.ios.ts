@@ -44,7 +44,8 @@ function ask(
         { role: "system", content: instructions },
         { role: "user", content: prompt },
       ],
-      { maxTokens },
+      // Without topP the model always answers alike, and a retry would fail as before.
+      { maxTokens, topP: 0.9, temperature: 0.3 },
     );
   }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
 }

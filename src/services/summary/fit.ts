@@ -1,4 +1,5 @@
 import type { Sentence } from "@/src/data/model";
+import { hasJapanese } from "@/src/text/language";
 import { sentencesOf } from "@/src/text/sentences";
 import { TEN_MINUTES } from "@/src/text/timeline";
 
@@ -38,7 +39,13 @@ function statementsOf(sentences: Sentence[]): Statement[] {
 
 /** The whole sentences of a model's passage. Throws if it has none, which would leave a hole. */
 export function wholeSentencesOf(passage: string): Sentence[] {
-  const statements = statementsOf(sentencesIn(passage.replace(MARKDOWN, "")));
+  const text = passage.replace(MARKDOWN, "").trim();
+  const sentences = sentencesIn(text);
+  // A one-line answer often comes without its full stop.
+  const hasStop = sentences.some((sentence) => FULL_STOP.test(sentence.text));
+  const statements = statementsOf(
+    hasStop ? sentences : sentencesIn(text + (hasJapanese(text) ? "。" : ".")),
+  );
   if (statements.length === 0) throw new Error("The model wrote no whole sentence.");
   return statements.flat();
 }

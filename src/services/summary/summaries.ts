@@ -45,10 +45,9 @@ function release(itemId: string): void {
   summaryProgressStore.setState(({ [itemId]: _done, ...others }) => others, true);
 }
 
-async function generate(track: Track, signal: AbortSignal): Promise<void> {
+async function generate(track: Track, signal: AbortSignal): Promise<boolean> {
   const itemId = track.item.id;
-  const reset = (): void => void recordState(itemId, "none");
-  signal.addEventListener("abort", reset);
+  signal.addEventListener("abort", () => void recordState(itemId, "none"));
   await recordState(itemId, "generating");
 
   const all = await readSentences(track, 0, track.extent.sentenceCount);
@@ -56,12 +55,11 @@ async function generate(track: Track, signal: AbortSignal): Promise<void> {
   const summary = await condense(original, deviceSummarizer, signal, (fraction) => {
     if (!signal.aborted) summaryProgressStore.setState({ [itemId]: fraction });
   });
-  if (signal.aborted) return;
+  if (signal.aborted) return false;
 
-  // One transaction stores it whole. From here a cancel comes too late.
-  signal.removeEventListener("abort", reset);
   await saveSummary(itemId, targetCharsOf(original), summary);
   await announceChange(itemId);
+  return true;
 }
 
 async function run(itemId: string, signal: AbortSignal): Promise<boolean> {
@@ -71,8 +69,7 @@ async function run(itemId: string, signal: AbortSignal): Promise<boolean> {
     const state = await refreshSummaryState(itemId);
     if (state === "ready") return true;
     if (state === "unsupported" || signal.aborted) return false;
-    await generate(track, signal);
-    return true;
+    return await generate(track, signal);
   } catch {
     // A model's errors can quote the text, so the state is all that is kept of them.
     if (!signal.aborted) await recordState(itemId, "failed");

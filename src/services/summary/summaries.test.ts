@@ -1,0 +1,159 @@
+import { addText } from "@/src/services/intake/addText";
+import { deleteItem } from "@/src/services/library/deletion";
+import { noticeStore } from "@/src/services/notices";
+import { getSummaryState } from "@/src/storage/summaries";
+import { getTrack, readSentences } from "@/src/storage/tracks";
+import { TEN_MINUTES } from "@/src/text/timeline";
+import { failStatements, killApp, resetDatabase } from "@/test-support/database";
+import { installSummarizer } from "@/test-support/summarizer";
+
+import {
+  cancelSummary,
+  createSummary,
+  refreshSummaryState,
+  summaryProgressStore,
+} from "./summaries";
+
+const ENGLISH = "The boats leave the harbour at eight. ".repeat(480);
+const JAPANESE = "船は八時に港を出る。".repeat(900);
+
+let id;
+beforeEach(async () => {
+  await resetDatabase();
+  noticeStore.setState({ notices: [] });
+  ({ id } = await addText(ENGLISH, "Boats"));
+});
+afterEach(() => {
+  cancelSummary(id);
+  jest.restoreAllMocks();
+});
+
+/** Starts a summary, and returns once the model is half way. */
+async function startSlowly() {
+  const model = installSummarizer({ mode: "slow" });
+  const result = createSummary(id);
+  await new Promise((resolve) => {
+    const stop = summaryProgressStore.subscribe(() => resolve(stop()));
+  });
+  return { model, result };
+}
+
+async function expectNoSummary(state) {
+  expect(await getSummaryState(id)).toBe(state);
+  expect(await getTrack(id, "summary")).toBeNull();
+  expect(summaryProgressStore.getState()).toEqual({});
+}
+
+test.each([
+  ["English", ENGLISH, 9000],
+  ["Japanese", JAPANESE, 4500],
+])("twenty minutes of %s become ten", async (_, text, targetChars) => {
+  const model = installSummarizer();
+  const item = await addText(text, "");
+  expect(await createSummary(item.id)).toBe(true);
+
+  expect(model.calls).toMatchObject([{ targetChars }]);
+  expect(await getSummaryState(item.id)).toBe("ready");
+  const track = await getTrack(item.id, "summary");
+  expect(track.extent.ticks).toBeLessThanOrEqual(TEN_MINUTES);
+  expect(track.extent.ticks).toBeGreaterThan(TEN_MINUTES * 0.95);
+  const [last] = await readSentences(track, track.extent.sentenceCount - 1, 1);
+  expect(text.startsWith(last.text)).toBe(true);
+  expect(last.text).toMatch(/[.。]$/);
+});
+
+test("a slow model shows its progress, and is asked once however often the button is pressed", async () => {
+  const { model, result } = await startSlowly();
+  expect(await getSummaryState(id)).toBe("generating");
+  expect(summaryProgressStore.getState()[id]).toBeCloseTo(0.45);
+  const again = createSummary(id);
+  model.finish();
+  expect([await result, await again, await createSummary(id)]).toEqual([true, true, true]);
+  expect(model.calls).toHaveLength(1);
+  expect(summaryProgressStore.getState()).toEqual({});
+});
+
+test("ten minutes exactly is not long", async () => {
+  const model = installSummarizer();
+  const item = await addText(JAPANESE.slice(0, 4500), "");
+  expect(await createSummary(item.id)).toBe(false);
+  expect(model.calls).toEqual([]);
+});
+
+test("a cancel stops the model and leaves nothing", async () => {
+  const { model, result } = await startSlowly();
+  cancelSummary(id);
+  expect(model.calls[0].signal.aborted).toBe(true);
+  expect(await result).toBe(false);
+  await expectNoSummary("none");
+});
+
+test("an answer that arrives with the cancel is not kept", async () => {
+  const { model, result } = await startSlowly();
+  model.finish();
+  cancelSummary(id);
+  expect(await result).toBe(false);
+  await expectNoSummary("none");
+});
+
+test("a cancel before the model starts leaves nothing", async () => {
+  const model = installSummarizer();
+  const result = createSummary(id);
+  cancelSummary(id);
+  expect(await result).toBe(false);
+  await expectNoSummary("none");
+  expect(model.calls).toEqual([]);
+});
+
+test("a new summary can start straight after a cancel", async () => {
+  const { model } = await startSlowly();
+  cancelSummary(id);
+  model.mode = "quick";
+  expect(await createSummary(id)).toBe(true);
+  expect(await getSummaryState(id)).toBe("ready");
+});
+
+test("a failure can be retried", async () => {
+  const model = installSummarizer({ mode: "throwing" });
+  expect(await createSummary(id)).toBe(false);
+  await expectNoSummary("failed");
+  model.mode = "quick";
+  expect(await createSummary(id)).toBe(true);
+});
+
+test("a summary that can't be stored fails whole", async () => {
+  installSummarizer();
+  failStatements(/INSERT INTO sentence/);
+  expect(await createSummary(id)).toBe(false);
+  await expectNoSummary("failed");
+});
+
+test("after a kill nothing is generating", async () => {
+  await startSlowly();
+  await killApp();
+  expect(await getSummaryState(id)).toBe("none");
+  expect(await getTrack(id, "summary")).toBeNull();
+});
+
+test("deleting the item stops the model, and Undo brings it back with no summary", async () => {
+  const { model, result } = await startSlowly();
+  await deleteItem(id);
+  expect(model.calls[0].signal.aborted).toBe(true);
+  expect(await result).toBe(false);
+  await noticeStore.getState().notices[0].action.run();
+  expect(await getTrack(id, "original")).not.toBeNull();
+  await expectNoSummary("none");
+});
+
+test("the state is unsupported only while the device has no model", async () => {
+  const model = installSummarizer({ supported: false });
+  expect(await createSummary(id)).toBe(false);
+  await expectNoSummary("unsupported");
+
+  model.supported = true;
+  expect(await refreshSummaryState(id)).toBe("none");
+  expect(await createSummary(id)).toBe(true);
+
+  model.supported = false;
+  expect(await refreshSummaryState(id)).toBe("ready");
+});
