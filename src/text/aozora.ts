@@ -6,12 +6,13 @@ const LEGEND_WITHIN_CHARS = 3000;
 
 /** An editor's note, which may quote another. After ※ it describes a character missing there. */
 const EDITORS_NOTE = /(※?)［＃(?:[^［］]|［[^［］]{0,200}］){0,400}］/g;
-/** With a bar the reading may be anything. Without one it must be kana: 絵画《睡蓮》 is a title. */
-const RUBY =
-  /[｜|]([^｜|《》\s](?:[^｜|《》]{0,48}[^｜|《》\s])?)《([^《》]{1,100})》|《([ぁ-ヿ ／″＼]{1,50})》/g;
-const KANJI_RUN = /(?:[\u3400-\u9fff\uf900-\ufaff々〆〇ヶ〓]|[\ud840-\ud87f][\udc00-\udfff])+$/;
-const LATIN_RUN = /[A-Za-z\dＡ-Ｚａ-ｚ０-９]+$/;
-const MAX_BASE_CHARS = 20;
+/** After a bar, ruby covers all that follows it, and its reading may be anything. */
+const BARRED_RUBY = "[｜|](?!\\s)([^｜|《》]{1,50})(?<!\\s)《([^《》]{1,100})》";
+const KANJI = "[\\u3400-\\u9fff\\uf900-\\ufaff々〆〇ヶ〓]|[\\ud840-\\ud87f][\\udc00-\\udfff]";
+/** Else it covers one run of kanji or Latin letters, and must be kana: 絵画《睡蓮》 is a title. */
+const PLAIN_RUBY = `《(?<=((?:${KANJI}){1,20}|[A-Za-z\\dＡ-Ｚａ-ｚ０-９]{1,30})《)([ぁ-ヿ ／″＼]{1,50})》`;
+const RUBY = new RegExp(`${BARRED_RUBY}|${PLAIN_RUBY}`, "g");
+const BETWEEN_SENTENCES = /(?<=。)(?=[ぁ-ヿ一-鿿]|$)/;
 
 /** Aozora Bunko's files begin with a block that explains their notation. */
 export function withoutLegend(raw: string): string {
@@ -27,35 +28,28 @@ export function withoutEditorsNotes(line: string): string {
 
 /** Turns ruby into readings. Only a very long text becomes more than one paragraph. */
 export function* readRuby(marked: string): Iterable<Paragraph> {
-  if (!marked.includes("《")) return yield { text: marked };
   let text = "";
   let readings: Reading[] = [];
   let position = 0;
   for (const match of marked.matchAll(RUBY)) {
-    const [markup, barred = "", barredReading, kana = ""] = match;
-    let plain = marked.slice(position, match.index);
-    position = match.index + markup.length;
-    const base = barred || baseAtEndOf(plain);
-    const breakAt = text.length > LONG_PARAGRAPH_CHARS ? plain.search(/。[ぁ-ヿ一-鿿]/) + 1 : 0;
-    if (breakAt > 0) {
-      yield { text: text + plain.slice(0, breakAt), readings };
+    const { 1: barred = "", 2: barredReading, 3: base = "", 4: kana = "", index } = match;
+    let plain = marked.slice(position, index - base.length);
+    position = index + match[0].length;
+    const breakAt = paragraphBreakIn(plain, text.length);
+    if (breakAt >= 0) {
+      yield { text: (text + plain.slice(0, breakAt)).trimEnd(), readings };
       [text, readings, plain] = ["", [], plain.slice(breakAt)];
     }
-    text += plain + (base === "" ? markup : barred);
-    if (base === "") continue;
-    readings.push({
-      start: text.length - base.length,
-      end: text.length,
-      spoken: barredReading ?? kana,
-    });
+    const start = text.length + plain.length;
+    text += plain + barred + base;
+    readings.push({ start, end: text.length, spoken: barredReading ?? kana });
   }
   yield { text: text + marked.slice(position), readings };
 }
 
-/** Without a bar, ruby belongs to the run of kanji, or of Latin letters, before it. */
-function baseAtEndOf(text: string): string {
-  const tail = text.slice(-MAX_BASE_CHARS);
-  return (KANJI_RUN.exec(tail) ?? LATIN_RUN.exec(tail))?.[0] ?? "";
+function paragraphBreakIn(plain: string, lengthSoFar: number): number {
+  if (lengthSoFar > 2 * LONG_PARAGRAPH_CHARS) return plain.length;
+  return lengthSoFar > LONG_PARAGRAPH_CHARS ? plain.search(BETWEEN_SENTENCES) : -1;
 }
 
 /** Most notes name only a JIS position; 〓 is the printer's sign for such a character. */

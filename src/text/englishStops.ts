@@ -26,7 +26,6 @@ export function endsEnglishSentence(stop: Stop): boolean {
   const { before, marks, closers, after } = stop;
   const next = nextWord(after);
   if (closers === "" && !/^\s/.test(after)) return lacksItsSpace(stop, next);
-  if (/^['’]s\b/.test(closers + after)) return false;
   if (closers !== "" && (next.kind === "lowercase" || SOURCE_IN_BRACKETS.test(after))) return false;
   if (marks === ".") return endsAtFullStop(stop, next);
   if (next.kind === "lowercase") return /[!?]/.test(marks) && before === before.toLowerCase();
@@ -39,7 +38,7 @@ export function endsEnglishSentence(stop: Stop): boolean {
 function endsAtFullStop({ before, closers }: Stop, next: NextWord): boolean {
   const word = lastWord(before);
   const lowered = word.toLowerCase();
-  if (/["”]/.test(closers)) return true;
+  if (closers === '"' || closers === "”") return true;
   if (LEADING_ABBREVIATIONS.has(word)) return next.kind === "opener" && STREET.test(before);
   if (NUMBER_ABBREVIATIONS.has(lowered) && (next.kind === "number" || isLabel(next))) return false;
   if (!ABBREVIATIONS.has(lowered) && !INITIALS.test(word)) {
@@ -63,7 +62,9 @@ function lacksItsSpace({ before, marks, after }: Stop, next: NextWord): boolean 
 }
 
 function nextWord(after: string): NextWord {
-  const [, word = "", following = ""] = NEXT_WORD.exec(after) ?? [];
+  const match = NEXT_WORD.exec(after);
+  const word = match?.[1] ?? "";
+  const following = match?.[2] ?? "";
   if (word === "") return { word, kind: /[\d$£€#]/.test(following) ? "number" : "other" };
   if (word === word.toLowerCase()) return { word, kind: "lowercase" };
   const isInitial = word.length === 1 && following === ".";

@@ -25,6 +25,12 @@ export const ABBREVIATIONS = words(`
   ala ariz calif colo conn fla ga kan ky md mich minn neb nev okla tenn va vt wis wyo
 `);
 
+export function isListedAbbreviation(word: string): boolean {
+  return (
+    ABBREVIATIONS.has(word) || LEADING_ABBREVIATIONS.has(word) || NUMBER_ABBREVIATIONS.has(word)
+  );
+}
+
 /** Words that are written with a capital only at the start of a sentence, or nearly so. */
 export const SENTENCE_OPENERS = words(`
   I You He She It We They My Your His Her Its Our Their The A An This That These Those There Here

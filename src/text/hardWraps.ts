@@ -11,45 +11,46 @@ const MAX_WIDTH = 140;
 const FULL_SHARE = 0.8;
 const LINES_AHEAD = 6;
 
+const ENDS_MID_SENTENCE = /[a-z,;]$/;
+const STARTS_MID_SENTENCE = /^(?:[a-z]+[ ,;]|[a-z]{5})/;
 const STARTS_LOWERCASE = /^["'“‘(]?[a-zà-ÿ]+(?![A-Za-z])/;
+const ENDS_IN_HYPHEN = /[^ ][-—]$/;
 const ENDS_SENTENCE = /[.!?…]["'”’)\]]*$/;
 
-/** Joins the lines that were broken only to fit a width. "" is a blank line. */
+/** Joins the lines that were broken only to fit a width. "" is a blank line, and must come last. */
 export function* joinWrappedLines(lines: Iterable<string>): Iterable<string> {
+  const ahead: string[] = [];
   let paragraph = "";
   let firstLine = "";
-  for (const [line, following] of withFollowing(lines)) {
-    if (paragraph === "") firstLine = line;
-    paragraph += line;
-    const isLongEnough = paragraph.length > LONG_PARAGRAPH_CHARS && endsSentence(line);
-    if (!isLongEnough && wrapsOn(line, following, firstLine)) {
-      if (!/[^ ][-—]$/.test(line.slice(-2))) paragraph += " ";
-    } else {
-      yield paragraph;
-      paragraph = "";
+  for (const newLine of lines) {
+    if (newLine !== "") ahead.push(newLine);
+    while (ahead.length > (newLine === "" ? 0 : LINES_AHEAD)) {
+      const line = ahead.shift() ?? "";
+      if (paragraph === "") firstLine = line;
+      paragraph += line;
+      if (!isLongEnough(paragraph, line) && wrapsOn(line, ahead, firstLine)) {
+        if (!ENDS_IN_HYPHEN.test(line)) paragraph += " ";
+      } else {
+        yield paragraph;
+        paragraph = "";
+      }
     }
   }
 }
 
-/** Each line of text with the next few, up to a blank one. */
-function* withFollowing(lines: Iterable<string>): Iterable<[string, string[]]> {
-  const held: string[] = [];
-  function* release(keep: number): Iterable<[string, string[]]> {
-    while (held.length > keep) yield [held.shift() ?? "", held];
-  }
-  for (const line of lines) {
-    if (line !== "") held.push(line);
-    yield* release(line === "" ? 0 : LINES_AHEAD);
-  }
-  yield* release(0);
+function isLongEnough(paragraph: string, lastLine: string): boolean {
+  if (paragraph.length <= LONG_PARAGRAPH_CHARS) return false;
+  return endsSentence(lastLine) || paragraph.length > 2 * LONG_PARAGRAPH_CHARS;
 }
 
 function wrapsOn(line: string, following: string[], firstLine: string): boolean {
-  const [next] = following;
-  if (next === undefined || !isProse(line) || !isProse(next) || /^#+ /.test(line)) return false;
+  const next = following[0];
+  if (next === undefined || line[0] === "#" || isJapanese(line) || isJapanese(next)) return false;
+  const isWide = line.length >= MIN_WIDTH;
+  if (isWide && ENDS_MID_SENTENCE.test(line) && STARTS_MID_SENTENCE.test(next)) return true;
+  if (!isSpeakable(line) || !isSpeakable(next)) return false;
   const lastWord = line.slice(line.lastIndexOf(" ") + 1);
   if (lastWord.endsWith(".") && LEADING_ABBREVIATIONS.has(lastWord.slice(0, -1))) return true;
-  const isWide = line.length >= MIN_WIDTH;
   if (markerLength(next) > 0) {
     // "…on page / 12. Then" and "…by / J. Reed" only look like items.
     const isCutShort = isWide && /^[a-z]+$/.test(lastWord) && markerLength(firstLine) === 0;
@@ -66,9 +67,9 @@ function wrapsOn(line: string, following: string[], firstLine: string): boolean 
   return isAmidWraps || (!endsSentence(line) && /[.!?]/.test(next));
 }
 
-/** Neither a rule nor Japanese, whose line breaks always end a sentence. */
-function isProse(line: string): boolean {
-  return isSpeakable(line) && !(hasJapanese(line) && languageOf(line) === "ja");
+/** Its line breaks always end a sentence. */
+function isJapanese(line: string): boolean {
+  return hasJapanese(line) && languageOf(line) === "ja";
 }
 
 function endsSentence(line: string): boolean {

@@ -9,7 +9,10 @@ export const MAX_SENTENCE_CHARS = 300;
 /** Even ruby on every word does not swell a text this much, so a longer one is refused unread. */
 export const MAX_RAW_CHARS = 5 * MAX_CHARS;
 
-/** Plain text is given a paragraph break at the next sentence end, so that it is read in steps. */
+/**
+ * Joining lines and reading ruby take a step for each. So that no pull takes long, a paragraph past
+ * this length is ended at its next sentence end, or anywhere once it is twice as long.
+ */
 export const LONG_PARAGRAPH_CHARS = 10_000;
 
 export function tooLongError(): UserError {

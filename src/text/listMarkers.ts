@@ -4,24 +4,27 @@ export const BULLETS = "•◦‣⁃▪●■・";
 
 /** A bullet, or a label such as "2.", "2.1.", "b)", "(iv)" or "２．", or both. */
 const MARKER = new RegExp(
-  `^(?:([${BULLETS}]) ?|[-*+–] |#{1,6} )?` +
-    "(?:(\\(?)(\\d{1,3}(?:\\.\\d{1,2}){0,3}|[A-Za-z]|[ivx]{2,4}|[IVX]{2,4})(\\.\\)|[.)]) |[0-9０-９]{1,3}．)?",
+  `^(?:([${BULLETS}])\\s?|[-*+–]\\s|#{1,6} )?` +
+    "(?:(\\(?)(\\d{1,3}(?:\\.\\d{1,2}){0,3}|[A-Za-z]|[ivx]{2,4}|[IVX]{2,4})(\\.\\)|[.)])\\s|[0-9０-９]{1,3}．)?",
 );
-const FIRST_ITEM_AFTER_COLON = /: (?:1|a)(?:\.\)|[.)]) [A-Z]/;
+const STARTS_WITH_WORD = /^(?:[A-Z]?[a-z]+[ ,]|I |[ぁ-ヶ一-鿿「"“…])/;
+const FIRST_ITEM = /: [1a](?:\.\)|[.)]) [A-Z]/;
 
 /** The length of the marker that `text` starts with, or 0. */
 export function markerLength(text: string): number {
-  return MARKER.exec(text)?.[0].length ?? 0;
+  return STARTS_WITH_WORD.test(text) ? 0 : (MARKER.exec(text)?.[0].length ?? 0);
 }
 
-/** Where the next item starts in a list that is written on one line, or -1. */
+/** Where a list starts after a colon on the same line, or -1. */
+export function firstItemStart(text: string): number {
+  return FIRST_ITEM.test(text) ? text.search(FIRST_ITEM) + 1 : -1;
+}
+
+/** Where the item that `text` starts with is followed by the next on the same line, or -1. */
 export function nextItemStart(text: string): number {
   const [, bullet, opening, label, closing] = MARKER.exec(text) ?? [];
   if (bullet !== undefined) return text.indexOf(` ${bullet}`);
-  if (label === undefined) {
-    const colon = text.includes(": ") ? text.search(FIRST_ITEM_AFTER_COLON) : -1;
-    return colon < 0 ? -1 : colon + 1;
-  }
+  if (label === undefined) return -1;
   const nextMarker = ` ${opening}${labelAfter(label)}${closing} `;
   const start = text.indexOf(nextMarker);
   const firstWord = /^[A-Z][a-z]*/.exec(text.slice(start + nextMarker.length))?.[0];

@@ -7,8 +7,8 @@ test.each(["\n", "\r\n", "\r", "\u2028", "\u0085", "\f"])("%j ends a line", (end
   expect(texts(raw)).toEqual(["買い物リスト", "牛乳を買う", "卵を買う"]);
 });
 
-test("invisible characters go, and gaps become one space", () => {
-  const raw = "\ufeff  har\xadbour\u200b\0 \t wall\xa0\u202egate\u200d \n\u200b\n";
+test("invisible characters go", () => {
+  const raw = "\ufeff  har\xadbour\u200b\0 wall \u202egate\u200d \n\u200b\n";
   expect(texts(raw)).toEqual(["harbour wall gate"]);
 });
 
@@ -79,4 +79,12 @@ test.each([
 ])("a book of %s with no blank line still comes in steps", (_, unit) => {
   const lengths = texts(unit.repeat(5000)).map((text) => text.length);
   expect(Math.max(...lengths)).toBeLessThan(11_000);
+});
+
+test.each([
+  "and on it goes with never a stop at all\n",
+  "字《じ》字《じ》字《じ》字《じ》字《じ》",
+])("so does %j, which never ends a sentence", (unit) => {
+  const lengths = texts(unit.repeat(5000)).map((text) => text.length);
+  expect(Math.max(...lengths)).toBeLessThan(21_000);
 });

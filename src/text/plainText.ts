@@ -5,27 +5,34 @@ import type { Paragraph } from "@/src/text/paragraph";
 
 /** A line end, and any blank lines after it. */
 const LINE_END = /(?:\r\n|[\n-\r\x85\u2028\u2029])(\s*[\n-\r\u2028\u2029])?/g;
-/** Control, zero-width and direction characters, soft hyphens, and joiners outside emoji. */
-const INVISIBLE =
-  /[\0-\b\x0e-\x1f\x7f-\x9f\xad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\u200d(?![\u2190-\u2bff\ud83c-\ud83e])/g;
-const WIDE_GAP = /[ \t\xa0]{2,}|[\t\xa0]/g;
+/**
+ * Control, zero-width and direction characters, but for the joiners of emoji. They come in three
+ * sets because a scan for a few characters is several times faster than a scan for many.
+ */
+const INVISIBLE = [
+  /[\0-\b\x0e-\x14]/g,
+  /[\x15-\x1f\x7f\u2066-\u2069]/g,
+  /[\xad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060\ufeff]|\u200d(?![\u2190-\u2bff\ud83c-\ud83e])/g,
+];
 
 /** The paragraphs of pasted text or a text file, read only as far as they are pulled. */
 export function* paragraphsOf(raw: string): Iterable<Paragraph> {
   if (raw.length > MAX_RAW_CHARS) throw tooLongError();
-  for (const text of joinWrappedLines(linesOf(withoutLegend(raw)))) yield* readRuby(text);
+  const visible = INVISIBLE.reduce((text, kind) => text.replace(kind, ""), withoutLegend(raw));
+  for (const text of joinWrappedLines(linesOf(visible))) {
+    if (/《/.test(text)) yield* readRuby(text);
+    else yield { text };
+  }
 }
 
 function* linesOf(raw: string): Iterable<string> {
-  let start = 0;
-  for (const { 0: lineEnd, 1: blankLines, index } of raw.matchAll(LINE_END)) {
-    yield clean(raw.slice(start, index));
-    if (blankLines !== undefined) yield "";
-    start = index + lineEnd.length;
+  for (let start = 0; start < raw.length;) {
+    LINE_END.lastIndex = start;
+    const lineEnd = LINE_END.exec(raw);
+    const line = raw.slice(start, lineEnd?.index);
+    start = lineEnd === null ? raw.length : LINE_END.lastIndex;
+    yield withoutEditorsNotes(line).trim();
+    if (lineEnd?.[1] !== undefined) yield "";
   }
-  yield clean(raw.slice(start));
-}
-
-function clean(line: string): string {
-  return withoutEditorsNotes(line).replace(INVISIBLE, "").replace(WIDE_GAP, " ").trim();
+  yield "";
 }

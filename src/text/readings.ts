@@ -1,3 +1,4 @@
+import { SENTENCE_OPENERS } from "@/src/text/englishWords";
 import type { Paragraph, Reading } from "@/src/text/paragraph";
 
 const CITATION =
@@ -6,62 +7,55 @@ const CITATION =
 const CITATIONS = `${CITATION}(?:(?:, ?|[–-])?${CITATION}){0,30}(?![a-z])`;
 /** After punctuation only, since "m²" is no note. */
 const RAISED_NOTE = '[¹²³⁰⁴-⁹](?<=[.,;!?"”。、].)[¹²³⁰⁴-⁹]{0,2}';
+const OPENERS = [...SENTENCE_OPENERS].join("|");
+/** A footnote's number that lost its raised type: "…ended.4 The next…" */
+const BARE_NOTE = `\\.( ?\\d\\d?)(?<=[a-z]{4}\\. ?\\d+|\\)\\. ?\\d+)(?= (?:${OPENERS}) )`;
 /** It never ends in the punctuation of its sentence, but may end as "/wiki/Tide_(band)" does. */
 const ADDRESS = "(?:https?://|www\\.)[!#-;=?-Z_a-z~]*[\\w/=#](?:\\)(?<=\\(\\w{1,40}\\)))?";
 /** 〓 stands for a character that the text could not encode. */
-const SAID_OTHERWISE = new RegExp(`(${ADDRESS})|${CITATIONS}|${RAISED_NOTE}|〓`, "g");
+const SAID_OTHERWISE = new RegExp(`(${ADDRESS})|${CITATIONS}|${RAISED_NOTE}|${BARE_NOTE}|〓`, "g");
 const HOST = /^(?:https?:\/\/)?(?:[^/@]*@)?(?:www\.)?([\w.-]*)/;
 
-/** A paragraph's own readings and those of its citation marks and addresses, found on demand. */
+/** A paragraph's own readings and those of its note marks and addresses, found on demand. */
 export class Readings {
-  private readonly source: Iterator<Reading, void>;
-  private readonly ahead: Reading[] = [];
+  private readonly text: string;
+  private readonly own: Reading[];
+  private ownTaken = 0;
+  private found: Reading | null;
+  private readonly taken: Reading[] = [];
 
-  constructor(paragraph: Paragraph) {
-    this.source = merge(paragraph.readings ?? [], findReadings(paragraph.text));
+  constructor({ text, readings = [] }: Paragraph) {
+    this.text = text;
+    this.own = readings;
+    this.found = findReading(text, 0);
   }
 
-  /** Those that overlap a stretch, counted from its start. `start` must never move back. */
-  within(start: number, end: number): Reading[] {
-    const { ahead } = this;
-    while ((ahead.at(-1)?.start ?? -1) < end) {
-      const next = this.source.next();
-      if (next.done) break;
-      ahead.push(next.value);
+  /** Those that overlap a stretch of the paragraph. `start` must never move back. */
+  within(start: number, end: number): readonly Reading[] {
+    const { taken } = this;
+    while (taken[0] !== undefined && taken[0].end <= start) taken.shift();
+    for (;;) {
+      const { found } = this;
+      const own = this.own[this.ownTaken];
+      // Where two overlap, the paragraph's own one wins.
+      const next = found === null || (own !== undefined && own.start < found.end) ? own : found;
+      if (next === undefined || next.start >= end) return taken;
+      taken.push(next);
+      if (next === own) this.ownTaken++;
+      if (found !== null && found.start < next.end) {
+        this.found = findReading(this.text, Math.max(found.end, next.end));
+      }
     }
-    while (ahead[0] !== undefined && ahead[0].end <= start) ahead.shift();
-    return ahead
-      .filter((reading) => reading.start < end)
-      .map((reading) => ({
-        start: reading.start - start,
-        end: reading.end - start,
-        spoken: reading.spoken,
-      }));
   }
 }
 
-function* findReadings(text: string): Iterable<Reading> {
-  for (const { 0: found, 1: address, index } of text.matchAll(SAID_OTHERWISE)) {
-    const end = index + found.length;
-    if (address !== undefined) yield { start: index, end, spoken: HOST.exec(address)?.[1] ?? "" };
-    else yield { start: text[index - 1] === " " ? index - 1 : index, end, spoken: "" };
-  }
-}
-
-/** In order; where two overlap, the paragraph's own one wins. */
-function* merge(own: Reading[], found: Iterable<Reading>): Iterator<Reading, void> {
-  let next = 0;
-  let covered = 0;
-  for (const reading of found) {
-    for (
-      let first = own[next];
-      first !== undefined && first.start < reading.end;
-      first = own[++next]
-    ) {
-      yield first;
-      covered = first.end;
-    }
-    if (reading.start >= covered) yield reading;
-  }
-  yield* own.slice(next);
+function findReading(text: string, from: number): Reading | null {
+  SAID_OTHERWISE.lastIndex = from;
+  const match = SAID_OTHERWISE.exec(text);
+  if (match === null) return null;
+  const { 1: address, 2: bareNote, index } = match;
+  const end = SAID_OTHERWISE.lastIndex;
+  if (address !== undefined) return { start: index, end, spoken: HOST.exec(address)?.[1] ?? "" };
+  if (bareNote !== undefined) return { start: index + 1, end, spoken: "" };
+  return { start: index > from && text[index - 1] === " " ? index - 1 : index, end, spoken: "" };
 }

@@ -1,9 +1,9 @@
 import { isSpeakable } from "@/src/text/characters";
 import { endsEnglishSentence } from "@/src/text/englishStops";
-import { SENTENCE_OPENERS } from "@/src/text/englishWords";
+import { isListedAbbreviation } from "@/src/text/englishWords";
 import { endsJapaneseSentence } from "@/src/text/japaneseStops";
 import { hasJapanese } from "@/src/text/language";
-import { markerLength, nextItemStart } from "@/src/text/listMarkers";
+import { firstItemStart, markerLength, nextItemStart } from "@/src/text/listMarkers";
 import type { Stop } from "@/src/text/stop";
 
 /** Stands for each character of a note mark, which stays with the sentence before it. */
@@ -11,65 +11,77 @@ export const NOTE = "†";
 
 const MARKS = ".!?。｡．！？";
 const CLOSERS = `"'”’»)\\]」｣』）］】〕〉》〟*_`;
-/** An ellipsis after the marks is theirs only if no words follow it: 。……そうか starts anew. */
-const STOP = new RegExp(
-  `([${MARKS}…](?:[${MARKS}]| \\.(?!\\w)|…{1,6}(?![^${MARKS}${CLOSERS}\\s]))*)` +
-    `([${CLOSERS}]*)(?: ?${NOTE}+[${CLOSERS}]*)*`,
-  "g",
-);
-/** A footnote's number that lost its raised type: "…ended.4 The next…" */
-const BARE_NOTE = /^( ?\d{1,2}) ([A-Z][a-z]+)/;
-const ASIDES = ["()", "（）", "『』"];
-const TRAILING_SYMBOLS = 16;
+/** Not the dot of "3.5", "a.m" or "U.S", nor an ellipsis in Japanese, which is only a pause. */
+const FIRST_MARK = `[${MARKS}…](?<![…、-ﾟ]…)(?!(?<=\\.)(?:[a-z\\d]|[A-Z]\\.))`;
+/** An ellipsis belongs to the marks only if no words follow it: 。……そうか starts anew. */
+const FURTHER_MARK = `[${MARKS}]| \\.(?!\\w)|…{1,6}(?![^${MARKS}${CLOSERS}\\s])`;
+const BRACKETS: Record<string, string> = { "(": ")", "（": "）", "『": "』" };
+const MARK_OR_BRACKET = new RegExp(`${FIRST_MARK}|[(（『]`, "g");
+const STOP = new RegExp(`(.(?:${FURTHER_MARK})*)([${CLOSERS}]*)(?: ?${NOTE}+[${CLOSERS}]*)*`, "y");
+/** Most stops stand between two plain words, and need no closer look. */
+const PLAIN_JAPANESE_STOP = /。…*[ぁ-ヿ一-鿿「]|！[一-鿿「]/y;
+const PLAIN_ENGLISH_STOP = /(?<= ([a-z]{2,}))[.?] +["“]?[A-Z]/y;
+/** Marks that open a bracket, as in "[...]", or that a comma follows. */
+const GOES_ON = /^[([（「『“]|[,;:、，]$/;
+/** Emoji and the like at the end of a paragraph stay with its last sentence. */
+const MAX_TRAILING_SYMBOLS = 16;
 
 /** Where the sentence that `text` starts with ends; the length of `text` if it does not end. */
 export function sentenceEnd(text: string): number {
-  const nextItem = nextItemStart(text);
+  const marker = markerLength(text);
+  const nextItem = marker > 0 ? nextItemStart(text) : firstItemStart(text);
   const item = nextItem > 0 ? text.slice(0, nextItem) : text;
-  STOP.lastIndex = markerLength(item);
-  for (let match = STOP.exec(item); match !== null; match = STOP.exec(item)) {
-    const end = STOP.lastIndex;
-    if (end === item.length) break;
-    const [, marks = "", closers = ""] = match;
-    const stop = { before: item.slice(0, match.index), marks, closers, after: item.slice(end) };
-    const note = bareNoteLength(stop);
-    if (!endsSentence(note === 0 ? stop : { ...stop, after: stop.after.slice(note) })) continue;
-    // In "word. . . . Next" the first dot is the full stop, and the ellipsis opens what follows.
-    const opensNext = marks === ". . . ." && closers === "" && !stop.before.endsWith(" ");
-    return opensNext ? match.index + 1 : end + note;
+  let asideEnd = 0;
+  MARK_OR_BRACKET.lastIndex = marker;
+  while (MARK_OR_BRACKET.test(item)) {
+    const index = MARK_OR_BRACKET.lastIndex - 1;
+    if (index === item.length - 1) break;
+    if (index > asideEnd && isPlainStop(item, index)) return index + 1;
+    const closingBracket = BRACKETS[item.charAt(index)];
+    if (closingBracket !== undefined) {
+      // Nothing ends inside brackets that opened within the sentence.
+      if (index > 0) asideEnd = Math.max(asideEnd, item.indexOf(closingBracket, index));
+      continue;
+    }
+    const stop = stopAt(item, index);
+    const end = item.length - stop.after.length;
+    if (index > 0 && end > asideEnd && endsSentence(stop)) {
+      // In "word. . . . Next" the first dot is the full stop, and the ellipsis opens what follows.
+      const opensNext = stop.marks === ". . . ." && stop.closers === "" && item[index - 1] !== " ";
+      return opensNext ? index + 1 : end;
+    }
+    MARK_OR_BRACKET.lastIndex = end;
   }
   return item.length;
 }
 
+function isPlainStop(text: string, index: number): boolean {
+  PLAIN_JAPANESE_STOP.lastIndex = index;
+  if (PLAIN_JAPANESE_STOP.test(text)) return true;
+  PLAIN_ENGLISH_STOP.lastIndex = index;
+  const word = PLAIN_ENGLISH_STOP.exec(text)?.[1];
+  return word !== undefined && !isListedAbbreviation(word);
+}
+
+function stopAt(text: string, index: number): Stop {
+  STOP.lastIndex = index;
+  const match = STOP.exec(text);
+  const before = text.slice(0, index);
+  return {
+    before,
+    marks: match?.[1] ?? "",
+    closers: match?.[2] ?? "",
+    after: text.slice(STOP.lastIndex),
+  };
+}
+
 function endsSentence(stop: Stop): boolean {
   const { before, marks, after } = stop;
-  const last = before.slice(-1);
-  // Nothing to end, as in "…and so" or "[...]"; or the sentence plainly goes on.
-  if (last === "" || /[([（「『“]/.test(last) || /^[,;:、，]/.test(after)) return false;
-  if (after.length <= TRAILING_SYMBOLS && !isSpeakable(after)) return false;
-  const isJapanese = hasJapanese(last + marks + after.charAt(0));
-  const ends = isJapanese ? endsAmidJapanese(stop) : endsEnglishSentence(stop);
-  return ends && !isInsideAside(stop);
-}
-
-/** A Western full stop beside Japanese may also belong to "Mr.", "3." or "資料.pdf". */
-function endsAmidJapanese(stop: Stop): boolean {
-  if (stop.marks !== ".") return endsJapaneseSentence(stop);
-  if (/^[a-z\d]/.test(stop.after) || /\d/.test(stop.before.slice(-1))) return false;
-  return endsEnglishSentence({ ...stop, after: ` ${stop.after}` });
-}
-
-function isInsideAside({ before, closers, after }: Stop): boolean {
-  return ASIDES.some((pair) => {
-    const opened = before.lastIndexOf(pair.charAt(0));
-    if (opened <= 0) return false;
-    const closer = pair.charAt(1);
-    return !(before + closers).includes(closer, opened) && after.includes(closer);
-  });
-}
-
-function bareNoteLength({ before, marks, after }: Stop): number {
-  const [, number = "", word = ""] = BARE_NOTE.exec(after) ?? [];
-  const isNote = marks === "." && SENTENCE_OPENERS.has(word) && /(?:[a-z]{4}|\))$/.test(before);
-  return isNote ? number.length : 0;
+  const around = before.slice(-1) + marks + after.charAt(0);
+  if (GOES_ON.test(around)) return false;
+  if (after.length <= MAX_TRAILING_SYMBOLS && !isSpeakable(after)) return false;
+  if (!hasJapanese(around)) return endsEnglishSentence(stop);
+  if (marks !== ".") return endsJapaneseSentence(stop);
+  // Beside Japanese a Western full stop needs no space, but may still belong to "Mr." or "3."
+  return !/\d/.test(before.slice(-1)) && endsEnglishSentence({ ...stop, after: ` ${after}` });
 }

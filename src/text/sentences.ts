@@ -1,44 +1,46 @@
-import type { Sentence } from "@/src/data/model";
+import type { Language, Sentence } from "@/src/data/model";
 import { UserError } from "@/src/data/userError";
-import { withLanguages } from "@/src/text/language";
-import { MAX_CHARS, tooLongError } from "@/src/text/limits";
+import { languageBetween } from "@/src/text/language";
 import type { Paragraph } from "@/src/text/paragraph";
-import { splitParagraph, type Piece } from "@/src/text/splitParagraph";
+import { piecesOf, type Piece } from "@/src/text/pieces";
 import { TICKS_PER_CHAR } from "@/src/text/timeline";
+
+/** No more than this many slight sentences wait for a later one to tell their language. */
+const MAX_WAITING = 50;
 
 /**
  * Works only as far as it is pulled, so a caller that awaits between pulls keeps the thread free.
  * Throws a UserError once the text passes the limit, or at the end if there was none.
  */
 export function* sentencesOf(paragraphs: Iterable<Paragraph>): Iterable<Sentence> {
-  let last: Sentence | null = null;
-  for (const [{ text, spoken, start, charStart }, language] of withLanguages(
-    piecesOf(paragraphs),
-  )) {
-    let index = 0;
-    let tickStart = 0;
-    if (last !== null) {
-      // The space after a sentence is part of its span, so that ticks cover every character.
-      last.tickEnd = last.tickStart + (charStart - last.charStart) * TICKS_PER_CHAR[last.language];
-      index = last.index + 1;
-      tickStart = last.tickEnd;
-      yield last;
+  const pieces = piecesOf(paragraphs);
+  const waiting: Piece[] = [];
+  let last: Sentence | undefined;
+  for (;;) {
+    const next = pieces.next().value;
+    if (next === undefined || next.language !== undefined || waiting.length === MAX_WAITING) {
+      for (let piece = waiting.shift(); piece !== undefined; piece = waiting.shift()) {
+        const language = piece.language ?? languageBetween(last?.language, next?.language);
+        const charEnd = (waiting[0] ?? next)?.charStart ?? piece.charStart + piece.text.length;
+        last = placeAfter(last, piece, language, charEnd);
+        yield last;
+      }
     }
-    const tickEnd = tickStart + text.length * TICKS_PER_CHAR[language];
-    const startsParagraph = start === 0;
-    last = { index, text, spoken, language, startsParagraph, charStart, tickStart, tickEnd };
+    if (next === undefined) break;
+    waiting.push(next);
   }
-  if (last === null) throw new UserError("There is no text to read.");
-  yield last;
+  if (last === undefined) throw new UserError("There is no text to read.");
 }
 
-function* piecesOf(paragraphs: Iterable<Paragraph>): Iterable<Piece & { charStart: number }> {
-  let offset = 0;
-  for (const paragraph of paragraphs) {
-    if (offset + paragraph.text.length > MAX_CHARS) throw tooLongError();
-    for (const { text, spoken, start } of splitParagraph(paragraph)) {
-      yield { text, spoken, start, charStart: offset + start };
-    }
-    offset += paragraph.text.length + 1;
-  }
+/** A span runs up to the next sentence, so that the ticks cover every character of the text. */
+function placeAfter(
+  previous: Sentence | undefined,
+  { text, spoken, startsParagraph, charStart }: Piece,
+  language: Language,
+  charEnd: number,
+): Sentence {
+  const index = previous === undefined ? 0 : previous.index + 1;
+  const tickStart = previous?.tickEnd ?? 0;
+  const tickEnd = tickStart + (charEnd - charStart) * TICKS_PER_CHAR[language];
+  return { index, text, spoken, language, startsParagraph, charStart, tickStart, tickEnd };
 }

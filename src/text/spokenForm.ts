@@ -2,19 +2,29 @@ import { isSpeakable } from "@/src/text/characters";
 import { BULLETS } from "@/src/text/listMarkers";
 import type { Reading } from "@/src/text/paragraph";
 
-const LEADING_DECORATION = new RegExp(`^(?:[${BULLETS}ー]+|[-*+–>] |#{1,6} )`);
-const RULE = /[-=_*~#]{3,}|\*\*/g;
+const BULLET = new RegExp(`^(?:[${BULLETS}ー]+|[-*+–>]\\s|#{1,6} )`);
+/** A ruled line, or the stars of bold type. */
+const RULE = /[-=_*~#]{3,}|\*\*/;
+/** The usual sentence, which is plainly speakable and has no bullet. */
+const STARTS_WITH_WORD = /^["“「…]{0,3}[A-Za-zぁ-んァ-ヶ一-鿿]/;
 
-/** What the voice gets for a sentence; empty if it is passed over. */
-export function spokenForm(text: string, readings: Reading[]): string {
+/** What the voice gets for the sentence at `start` of its paragraph; "" if it is passed over. */
+export function spokenForm(text: string, start: number, readings: readonly Reading[]): string {
+  const read = readings.length === 0 ? text : applyReadings(text, start, readings).trim();
+  if (STARTS_WITH_WORD.test(read) && !RULE.test(read)) return read;
+  const said = read.replace(BULLET, "").split(RULE).join(" ").trim();
+  return isSpeakable(said) ? said : "";
+}
+
+function applyReadings(text: string, start: number, readings: readonly Reading[]): string {
   let said = "";
   let position = 0;
-  for (const { start, end, spoken } of readings) {
-    if (start >= text.length) break;
+  for (const reading of readings) {
+    if (reading.start >= start + text.length) break;
     // One that began in an earlier sentence was said there.
-    if (start >= 0) said += text.slice(position, start) + spoken;
-    position = end;
+    if (reading.start >= start)
+      said += text.slice(position, reading.start - start) + reading.spoken;
+    position = reading.end - start;
   }
-  said = (said + text.slice(position)).replace(LEADING_DECORATION, "").replace(RULE, " ").trim();
-  return isSpeakable(said) ? said : "";
+  return said + text.slice(position);
 }

@@ -1,0 +1,80 @@
+import type { Language } from "@/src/data/model";
+import { wholeCharacterEnd } from "@/src/text/characters";
+import { languageOf } from "@/src/text/language";
+import { MAX_CHARS, MAX_SENTENCE_CHARS, tooLongError } from "@/src/text/limits";
+import type { Paragraph, Reading } from "@/src/text/paragraph";
+import { Readings } from "@/src/text/readings";
+import { NOTE, sentenceEnd } from "@/src/text/sentenceEnd";
+import { spokenForm } from "@/src/text/spokenForm";
+
+/** Every rule sees only this much at a time, which keeps any input linear and each step short. */
+const VIEW_CHARS = MAX_SENTENCE_CHARS + 80;
+const MAX_GAP = 8;
+
+/** The last comma, but not that of "1,000", with the quotes and notes that follow it. */
+const UP_TO_LAST_COMMA = new RegExp(`^.+(?:[、，､]|,(?!\\d|$))["'”’」』）)${NOTE}]*`, "s");
+const UP_TO_LAST_SPACE = /^.+(?=\s)/s;
+
+/** A sentence before it has a place on the timeline. */
+export interface Piece {
+  text: string;
+  spoken: string;
+  /** Unknown when the sentence is too slight to tell. */
+  language: Language | undefined;
+  startsParagraph: boolean;
+  charStart: number;
+}
+
+/** Throws a UserError on reaching a paragraph that passes the limit. */
+export function* piecesOf(paragraphs: Iterable<Paragraph>): Generator<Piece, undefined> {
+  let offset = 0;
+  for (const paragraph of paragraphs) {
+    const { length } = paragraph.text;
+    if (offset + length > MAX_CHARS) throw tooLongError();
+    const allReadings = new Readings(paragraph);
+    let start = 0;
+    while (start < length) {
+      const untrimmed = paragraph.text.slice(start, start + VIEW_CHARS);
+      const view = untrimmed.trimStart();
+      start += untrimmed.length - view.length;
+      // A wide gap has used up the view.
+      if (untrimmed.length - view.length > MAX_GAP || view === "") continue;
+      const readings = allReadings.within(start, start + view.length);
+      const text = view.slice(0, pieceLength(view, start, readings)).trimEnd();
+      const spoken = spokenForm(text, start, readings);
+      const language = languageOf(spoken);
+      yield { text, spoken, language, startsParagraph: start === 0, charStart: offset + start };
+      start += text.length;
+    }
+    offset += length + 1;
+  }
+}
+
+function pieceLength(view: string, start: number, readings: readonly Reading[]): number {
+  const masked = readings.length === 0 ? view : maskNotes(view, start, readings);
+  const natural = sentenceEnd(masked);
+  const length = natural <= MAX_SENTENCE_CHARS ? natural : forcedEnd(masked);
+  if (readings.length === 0) return length;
+  const cut = readings.find((reading) => reading.end > start + length);
+  if (cut === undefined || cut.start >= start + length) return length;
+  if (cut.end - start <= MAX_SENTENCE_CHARS) return cut.end - start;
+  return cut.start > start ? cut.start - start : length;
+}
+
+function forcedEnd(view: string): number {
+  const clause = UP_TO_LAST_COMMA.exec(view.slice(0, MAX_SENTENCE_CHARS));
+  const words = clause ?? UP_TO_LAST_SPACE.exec(view.slice(0, MAX_SENTENCE_CHARS + 1));
+  return wholeCharacterEnd(view, words?.[0].length ?? MAX_SENTENCE_CHARS);
+}
+
+/** Note marks come in many forms; the splitting rules know one. */
+function maskNotes(view: string, start: number, readings: readonly Reading[]): string {
+  let masked = view;
+  for (const reading of readings) {
+    if (reading.spoken !== "" || reading.start < start) continue;
+    const head = masked.slice(0, reading.start - start);
+    const end = Math.min(reading.end - start, view.length);
+    masked = head.padEnd(end, NOTE) + masked.slice(end);
+  }
+  return masked;
+}
