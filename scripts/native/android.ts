@@ -1,7 +1,7 @@
 import { AndroidConfig, XML } from "expo/config-plugins";
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, realpathSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 
@@ -115,8 +115,11 @@ export async function checkAndroid(project: string): Promise<void> {
     );
     const packages = patches.map((file) => file.replace(/\+[^+]*$/, ""));
     assert.ok(packages.includes("expo-speech") && packages.includes("react-native-track-player"));
+    // Git will not look behind a link, which node_modules may be.
+    const cwd = path.dirname(realpathSync(path.join(ROOT, "node_modules")));
     for (const file of patches) {
-      execFileSync("git", ["apply", "--reverse", "--check", `patches/${file}`], { cwd: ROOT });
+      const patch = path.join(ROOT, "patches", file);
+      execFileSync("git", ["apply", "--reverse", "--check", patch], { cwd });
     }
     const fromSource = expo.configuration?.buildFromSource ?? [];
     const compiledWithoutPatch = expo.modules
