@@ -33,12 +33,12 @@ export class Connection {
   }
 
   /** Resolves to the number of rows changed. */
-  async run(sql: string, params?: Params): Promise<number> {
-    return (await this.execute(sql, params)).changes;
+  run(sql: string, params: Params = {}): Promise<number> {
+    return this.execute(sql, params, (result) => result.changes);
   }
 
-  async all<Row>(sql: string, params?: Params): Promise<Row[]> {
-    return (await this.execute<Row>(sql, params)).getAllAsync();
+  all<Row>(sql: string, params: Params = {}): Promise<Row[]> {
+    return this.execute<Row, Row[]>(sql, params, (result) => result.getAllAsync());
   }
 
   /** Reads to the end, since a half-read statement would hold its transaction open. */
@@ -63,15 +63,23 @@ export class Connection {
     return this.database.closeAsync();
   }
 
-  private async execute<Row>(
+  private async execute<Row, Answer>(
     sql: string,
-    params: Params = {},
-  ): Promise<SQLiteExecuteAsyncResult<Row>> {
+    params: Params,
+    answer: (result: SQLiteExecuteAsyncResult<Row>) => Answer | Promise<Answer>,
+  ): Promise<Answer> {
     const statement = this.statements.get(sql) ?? (await this.database.prepareAsync(sql));
     this.statements.set(sql, statement);
     const bound = Object.entries(params).map(
       ([name, value]) => [`:${name}`, typeof value === "string" ? storable(value) : value] as const,
     );
-    return statement.executeAsync<Row>(Object.fromEntries(bound));
+    try {
+      return await answer(await statement.executeAsync<Row>(Object.fromEntries(bound)));
+    } catch (error) {
+      // A failed statement reports its error once more, whether it is used again or finalized.
+      this.statements.delete(sql);
+      await Promise.allSettled([statement.finalizeAsync()]);
+      throw error;
+    }
   }
 }

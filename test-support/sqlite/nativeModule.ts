@@ -10,7 +10,8 @@ import Database from "better-sqlite3";
  * text ends at a NUL, errors carry only SQLite's wording, and a path has one connection.
  */
 export const nativeModule = {
-  defaultDatabaseDirectory: join(tmpdir(), `sqlite-${randomUUID()}`),
+  defaultDatabaseDirectory:
+    process.env.TEST_DATABASE_DIRECTORY ?? join(tmpdir(), `sqlite-${randomUUID()}`),
   ensureDatabasePathExistsAsync: async (path) => void mkdirSync(dirname(path), { recursive: true }),
   NativeDatabase: class {
     constructor(path) {
@@ -54,6 +55,10 @@ export const nativeModule = {
       }
       this.rows = call(() => this.prepared.raw().all(params)).map((row) => row.map(cutAtNul));
       return { changes: 0, firstRowValues: this.rows.shift() ?? [] };
+    }
+
+    async finalizeAsync() {
+      this.prepared = null;
     }
 
     async getAllAsync() {
