@@ -1,7 +1,6 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { UserError } from "@/src/data/userError";
-import { listBacklog } from "@/src/storage/backlog";
 import { hideItem } from "@/src/storage/deletion";
 import {
   completeItem,
@@ -13,7 +12,6 @@ import {
   setItemProblem,
 } from "@/src/storage/items";
 import { loadPlace, savePlace } from "@/src/storage/progress";
-import { getTrack, readSentences } from "@/src/storage/tracks";
 import {
   failStatements,
   fillDisk,
@@ -22,13 +20,18 @@ import {
   sqlite,
   tracesOf,
 } from "@/test-support/database";
-import { prose, saveItem, source, split } from "@/test-support/sqlite/samples";
+import {
+  prose,
+  queuedIds,
+  saveItem,
+  source,
+  split,
+  storedSentences,
+} from "@/test-support/sqlite/samples";
 
 beforeEach(() => resetDatabase());
 
 const link = (id) => source(id, { sourceType: "web", sourceUrl: `https://example.org/${id}` });
-const storedSentences = async (id) => readSentences(await getTrack(id, "original"), 0, 1e6);
-const queue = async () => (await listBacklog("all", 100)).map(({ item }) => item.id);
 const rowsIn = (table) => sqlite().prepare(`SELECT count(*) FROM ${table}`).pluck().get();
 
 describe("saving", () => {
@@ -90,7 +93,7 @@ describe("saving", () => {
       throw refusal;
     }
     await expect(saveReadyItem(source("a"), refusedHalfway())).rejects.toBe(refusal);
-    expect(await queue()).toEqual([]);
+    expect(await queuedIds()).toEqual([]);
     expect(tracesOf("refused")).toEqual([]);
     expect(rowsIn("stagedSentence")).toBe(0);
   });
@@ -106,7 +109,7 @@ describe("saving", () => {
     }
     const saving = saveReadyItem(source("book"), counted());
     await savePlace(await loadPlace("playing"));
-    expect(await queue()).toEqual(["playing"]);
+    expect(await queuedIds()).toEqual(["playing"]);
     expect(pulled).toBeLessThan(1000);
     await saving;
     expect(await storedSentences("book")).toHaveLength(4000);
@@ -122,12 +125,12 @@ describe("saving", () => {
     await saveItem("kept");
     fillDisk();
     await expect(saveItem("big", 2000)).rejects.toThrow(/enough free storage/);
-    expect(await queue()).toEqual(["kept"]);
+    expect(await queuedIds()).toEqual(["kept"]);
     expect(rowsIn("sentence")).toBe(5);
 
     sqlite().pragma("max_page_count = 100000");
     await saveItem("big", 2000);
-    expect(await queue()).toEqual(["kept", "big"]);
+    expect(await queuedIds()).toEqual(["kept", "big"]);
   });
 
   test.each([/^INSERT INTO sentence/, /^UPDATE item/, /^COMMIT/])(
@@ -139,7 +142,7 @@ describe("saving", () => {
       expect(error).toBeInstanceOf(UserError);
       expect(error.message).toBe("That couldn't be saved on this device. Try again.");
       mend();
-      expect(await queue()).toEqual(["kept"]);
+      expect(await queuedIds()).toEqual(["kept"]);
       expect(rowsIn("sentence")).toBe(5);
     },
   );
@@ -160,7 +163,7 @@ describe("links that wait", () => {
 
     const item = await completeItem({ ...link("a"), title: "Tides" }, split("Tides vary."));
     expect(item).toMatchObject({ title: "Tides", status: "ready", errorMessage: null });
-    expect(await queue()).toEqual(["a", "b"]);
+    expect(await queuedIds()).toEqual(["a", "b"]);
     expect(await listPendingItems()).toEqual([]);
     expect(await findItemByUrl("https://example.org/a")).toEqual(item);
   });

@@ -62,7 +62,7 @@ export function findItemByUrl(url: string): Promise<Item | null> {
 export function listPendingItems(): Promise<Item[]> {
   return read(async (db) => {
     const rows = await db.all(
-      "SELECT * FROM liveItem WHERE status = 'pending' ORDER BY +queueOrder",
+      "SELECT * FROM liveItem WHERE status = 'pending' ORDER BY queueOrder",
     );
     return rows.map((row) => itemSchema.parse(row));
   });

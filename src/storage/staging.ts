@@ -1,6 +1,6 @@
 import type { Extent, ItemLanguage, Sentence, Variant } from "@/src/data/model";
 import { type Connection, storable } from "@/src/storage/connection";
-import { read, transact } from "@/src/storage/database";
+import { transact, write } from "@/src/storage/database";
 import { Tally } from "@/src/text/tally";
 
 /** Each batch is one stretch of JavaScript: a fortieth of the longest item. */
@@ -38,7 +38,7 @@ export async function withStagedText<Result>(
       }),
     );
   } finally {
-    await read((db) => db.run("DELETE FROM stagedSentence WHERE saveId = :saveId", { saveId }));
+    await write((db) => db.run("DELETE FROM stagedSentence WHERE saveId = :saveId", { saveId }));
   }
 }
 
@@ -68,7 +68,7 @@ async function stage(saveId: number, batch: Sentence[]): Promise<void> {
     sentence.tickStart,
     sentence.tickEnd,
   ]);
-  await read((db) =>
+  await write((db) =>
     db.run(
       `INSERT INTO stagedSentence
       SELECT :saveId, value ->> 0, value ->> 1, value ->> 2, value ->> 3,

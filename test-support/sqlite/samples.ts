@@ -1,4 +1,6 @@
+import { listBacklog } from "@/src/storage/backlog";
 import { saveReadyItem } from "@/src/storage/items";
+import { getTrack, readSentences } from "@/src/storage/tracks";
 import { paragraphsOf } from "@/src/text/plainText";
 import { sentencesOf } from "@/src/text/sentences";
 
@@ -22,3 +24,15 @@ export const prose = (id, count) =>
 
 export const saveItem = (id, count = 5, fields = {}) =>
   saveReadyItem(source(id, fields), split(prose(id, count)));
+
+export const queuedIds = async (filter = "all") =>
+  (await listBacklog(filter, 1e6)).map(({ item }) => item.id);
+
+export const storedSentences = async (id, variant = "original") =>
+  readSentences(await getTrack(id, variant), 0, 1e6);
+
+export async function placeAt(id, index, variant = "original") {
+  const track = await getTrack(id, variant);
+  const [sentence] = await readSentences(track, index, 1);
+  return { track, sentence };
+}

@@ -1,0 +1,103 @@
+import { queryClient, queryKeys } from "@/src/data/queryClient";
+import { onItemRemoved } from "@/src/services/library/changes";
+import { deleteItem, deleteReadItems } from "@/src/services/library/deletion";
+import { setReadState } from "@/src/services/library/queue";
+import { noticeStore } from "@/src/services/notices";
+import { listBacklog } from "@/src/storage/backlog";
+import { loadPlace, savePlace } from "@/src/storage/progress";
+import { failStatements, killApp, resetDatabase, tracesOf } from "@/test-support/database";
+import { hooks } from "@/test-support/sqlite/nativeModule";
+import { placeAt, queuedIds, saveItem, storedSentences } from "@/test-support/sqlite/samples";
+
+const SECRETS = ["Title of secret", "intranet.example", "of secret goes"];
+
+const notices = () => noticeStore.getState().notices;
+
+beforeEach(async () => {
+  await resetDatabase();
+  noticeStore.setState({ notices: [] });
+  await saveItem("first");
+  await saveItem("secret", 40, { sourceType: "web", sourceUrl: "https://intranet.example/" });
+  await saveItem("last");
+});
+afterEach(() => queryClient.clear());
+
+describe("deleting an item", () => {
+  test("hides it at once, and Undo brings back its place in the queue and its progress", async () => {
+    const place = await placeAt("secret", 17);
+    await savePlace(place);
+    await deleteItem("secret");
+    expect(await queuedIds()).toEqual(["first", "last"]);
+    expect(notices()).toMatchObject([{ message: "Item deleted", action: { label: "Undo" } }]);
+
+    await notices()[0].action.run();
+    await killApp();
+    expect(await queuedIds()).toEqual(["first", "secret", "last"]);
+    expect(await loadPlace("secret")).toEqual(place);
+  });
+
+  test("erases it from the files and the cache when the notice lapses", async () => {
+    queryClient.setQueryData([...queryKeys.backlog, "all"], await listBacklog("all", 9));
+    queryClient.setQueryData([...queryKeys.item("secret"), "place"], await loadPlace("secret"));
+    queryClient.setQueryData(
+      [...queryKeys.sentences("secret"), 0],
+      await storedSentences("secret"),
+    );
+    await deleteItem("secret");
+    expect(tracesOf(...SECRETS)).toEqual(SECRETS);
+
+    await notices()[0].onLapse();
+    expect(tracesOf(...SECRETS)).toEqual([]);
+    expect(queryClient.getQueryCache().getAll()).toEqual([]);
+  });
+
+  test("erases it at the next launch if the app was killed while the notice showed", async () => {
+    await deleteItem("secret");
+    await killApp();
+    expect(await queuedIds()).toEqual(["first", "last"]);
+    expect(tracesOf(...SECRETS)).toEqual([]);
+  });
+
+  test("leaves another item's Undo working", async () => {
+    await deleteItem("secret");
+    await deleteItem("last");
+    await notices()[0].onLapse();
+    await notices()[1].action.run();
+    expect(await storedSentences("last")).toHaveLength(5);
+  });
+
+  test("twice gives one notice, so that no second one can erase it after Undo", async () => {
+    await Promise.all([deleteItem("secret"), deleteItem("secret")]);
+    expect(notices()).toHaveLength(1);
+  });
+
+  test("says so if it fails, and offers no Undo", async () => {
+    failStatements(/^UPDATE item/);
+    await deleteItem("secret");
+    expect(notices()).toEqual([{ message: expect.stringMatching(/couldn't be saved/) }]);
+    expect(await queuedIds()).toContain("secret");
+  });
+});
+
+test("deleting the read items erases those alone", async () => {
+  await setReadState("secret", "read");
+  await setReadState("last", "read");
+  await deleteReadItems();
+  expect(await queuedIds()).toEqual(["first"]);
+  expect(tracesOf(...SECRETS, "Title of last")).toEqual([]);
+});
+
+test.each([
+  ["one item", () => deleteItem("secret")],
+  ["the read items", deleteReadItems],
+])("listeners hear of deleting %s before it is written", async (_, remove) => {
+  await setReadState("secret", "read");
+  const events = [];
+  const stopListening = onItemRemoved((itemId) => events.push(itemId));
+  hooks.beforeStatement = async (sql) => {
+    if (/^(UPDATE|DELETE FROM) item/.test(sql)) events.push("written");
+  };
+  await remove();
+  stopListening();
+  expect(events).toEqual(["secret", "written"]);
+});

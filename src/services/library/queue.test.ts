@@ -1,0 +1,47 @@
+import { QueryObserver } from "@tanstack/react-query";
+
+import { queryClient, queryKeys } from "@/src/data/queryClient";
+import { onLibraryChange } from "@/src/services/library/changes";
+import { moveItem, setReadState } from "@/src/services/library/queue";
+import { noticeStore } from "@/src/services/notices";
+import { getItem } from "@/src/storage/items";
+import { failStatements, resetDatabase } from "@/test-support/database";
+import { queuedIds, saveItem } from "@/test-support/sqlite/samples";
+
+/** Keeps a query active, as a screen does. */
+async function show(queryKey, queryFn) {
+  const observer = new QueryObserver(queryClient, { queryKey, queryFn, gcTime: Infinity });
+  observer.subscribe(() => {});
+  await observer.refetch();
+  return () => observer.getCurrentResult().data;
+}
+
+beforeEach(async () => {
+  await resetDatabase();
+  for (const id of ["a", "b", "c"]) await saveItem(id);
+});
+afterEach(() => queryClient.clear());
+
+test("screens and listeners have each edit by the time it resolves", async () => {
+  const unread = await show([...queryKeys.backlog, "unread"], () => queuedIds("unread"));
+  const item = await show(queryKeys.item("b"), () => getItem("b"));
+  const listener = jest.fn();
+  const stopListening = onLibraryChange(listener);
+
+  await moveItem("c", null);
+  expect(unread()).toEqual(["c", "a", "b"]);
+  await setReadState("b", "read");
+  expect(unread()).toEqual(["c", "a"]);
+  expect(item().readState).toBe("read");
+  expect(listener).toHaveBeenCalledTimes(2);
+  stopListening();
+});
+
+test("a move that fails says why, and leaves the order", async () => {
+  failStatements(/^UPDATE item/, "database or disk is full");
+  await moveItem("c", null);
+  expect(noticeStore.getState().notices).toEqual([
+    { message: expect.stringMatching(/enough free storage/) },
+  ]);
+  expect(await queuedIds()).toEqual(["a", "b", "c"]);
+});

@@ -1,0 +1,128 @@
+import { readFileSync } from "node:fs";
+
+import { listBacklog } from "@/src/storage/backlog";
+import { DATABASE_NAME, openDatabase } from "@/src/storage/database";
+import { getItem } from "@/src/storage/items";
+import { MIGRATIONS } from "@/src/storage/migrations";
+import { loadPlace } from "@/src/storage/progress";
+import { loadSettings } from "@/src/storage/settings";
+import { resetDatabase, sqlite, tracesOf } from "@/test-support/database";
+import { storedSentences } from "@/test-support/sqlite/samples";
+
+const FORMAT_1 = readFileSync(require.resolve("@/test-support/sqlite/format-1.db"));
+const WRITTEN_AT = 1_800_000_000_000;
+const CURRENT_FORMAT = MIGRATIONS.length;
+
+const format = () => sqlite().pragma("user_version", { simple: true });
+const schema = () => sqlite().prepare("SELECT name, sql FROM sqlite_schema ORDER BY name").all();
+const columnsOf = (table) =>
+  sqlite()
+    .pragma(`table_xinfo(${table})`)
+    .map(({ name }) => name);
+
+async function sentences(itemId, variant) {
+  const all = await storedSentences(itemId, variant);
+  return all.map(({ text, spoken, language }) => [text, spoken, language]);
+}
+
+beforeEach(() => resetDatabase({ [DATABASE_NAME]: FORMAT_1 }));
+afterEach(() => void MIGRATIONS.splice(CURRENT_FORMAT));
+
+describe("a database of format 1", () => {
+  test("gives back every item, in order", async () => {
+    const entries = await listBacklog("all", 100);
+    expect(
+      entries.map(({ item, summaryState }) =>
+        [item.id, item.title, item.sourceType, item.status, item.readState, summaryState].join(),
+      ),
+    ).toEqual([
+      "web,Tides,web,ready,unread,ready",
+      "paste,Note,paste,ready,unread,unsupported",
+      "txt,猫,txt,ready,unread,none",
+      "pdf,Report,pdf,ready,read,failed",
+      "pending,example.org,web,pending,unread,none",
+      "failed,scan,pdf,failed,unread,none",
+    ]);
+    expect(entries.map(({ item }) => item)).toMatchObject([
+      { sourceUrl: "https://example.org/tides", language: "en", createdAt: WRITTEN_AT },
+      { sourceUrl: null, fileName: null, charCount: 9 },
+      { fileName: "猫.txt", language: "ja", readAt: null },
+      { fileName: "report.pdf", language: "mixed", readAt: WRITTEN_AT },
+      { sourceUrl: "https://example.org/later", errorMessage: "Waiting for a connection." },
+      { fileName: "scan.pdf", errorMessage: "This PDF has no selectable text." },
+    ]);
+    expect(tracesOf("Forget")).toEqual([]);
+  });
+
+  test("gives back every sentence", async () => {
+    expect(await sentences("web")).toEqual([
+      ["Tides vary.[12]", "Tides vary.", "en"],
+      ["The moon pulls them.", "The moon pulls them.", "en"],
+      ["* * *", "", "en"],
+    ]);
+    expect(await sentences("web", "summary")).toEqual([
+      ["Tides vary.", "Tides vary.", "en"],
+      ["Blame the moon.", "Blame the moon.", "en"],
+    ]);
+    expect(await sentences("txt")).toEqual([
+      ["吾輩は猫である。", "わがはいは猫である。", "ja"],
+      ["名前はまだ無い。", "名前はまだ無い。", "ja"],
+    ]);
+    expect(await sentences("pdf")).toEqual([
+      ["Good morning.", "Good morning.", "en"],
+      ["おはよう。", "おはよう。", "ja"],
+    ]);
+    expect(await sentences("paste")).toEqual([["Buy rope.", "Buy rope.", "en"]]);
+  });
+
+  test("gives back the places and the settings", async () => {
+    expect(await loadPlace("web")).toMatchObject({
+      track: { variant: "summary", extent: { sentenceCount: 2, ticks: 26, lastSpokenIndex: 1 } },
+      sentence: { index: 1, charStart: 12, tickStart: 11, tickEnd: 26, startsParagraph: false },
+    });
+    expect(await loadPlace("txt")).toMatchObject({
+      track: { variant: "original", extent: { sentenceCount: 2, charCount: 17, ticks: 32 } },
+      sentence: { index: 1 },
+    });
+    expect(await loadSettings()).toEqual({
+      rate: 1.4,
+      voiceJa: "kyoko",
+      voiceEn: "daniel",
+      autoContinue: false,
+      autoMarkRead: false,
+      defaultVariant: "summary",
+    });
+  });
+
+  test("ends with the schema of a new one, so no released migration was edited", async () => {
+    await openDatabase();
+    const upgraded = schema();
+    await resetDatabase();
+    await openDatabase();
+    expect(schema()).toEqual(upgraded);
+    expect(format()).toBe(CURRENT_FORMAT);
+  });
+});
+
+describe("a later migration", () => {
+  test("runs once, and keeps the data", async () => {
+    MIGRATIONS.push("ALTER TABLE item ADD COLUMN colour TEXT");
+    expect(await getItem("web")).toMatchObject({ title: "Tides" });
+    expect(columnsOf("item")).toContain("colour");
+    expect(format()).toBe(CURRENT_FORMAT + 1);
+  });
+
+  test("that fails is undone whole, and is tried again at the next opening", async () => {
+    MIGRATIONS.push(
+      "ALTER TABLE item ADD COLUMN colour TEXT",
+      "ALTER TABLE item ADD COLUMN shape TEXT; DELETE FROM sentence; SELECT * FROM missing",
+    );
+    await expect(openDatabase()).rejects.toMatchObject({ reason: "unknown" });
+    expect(format()).toBe(CURRENT_FORMAT + 1);
+    expect(columnsOf("item")).not.toContain("shape");
+
+    MIGRATIONS.splice(-1, 1, "ALTER TABLE item ADD COLUMN shape TEXT");
+    expect(await sentences("web")).toHaveLength(3);
+    expect(format()).toBe(CURRENT_FORMAT + 2);
+  });
+});

@@ -1,0 +1,34 @@
+import "./register";
+
+import { writeSync } from "node:fs";
+
+import { openDatabase } from "@/src/storage/database";
+import { eraseItems, hideItem, restoreItem } from "@/src/storage/deletion";
+import { finishItem, savePlace } from "@/src/storage/progress";
+import { saveMove } from "@/src/storage/queue";
+
+import { placeAt, saveItem } from "./samples";
+
+const ACTIONS = {
+  open: openDatabase,
+  save: ({ id, count }) => saveItem(id, count),
+  listen: async ({ id, index }) => savePlace(await placeAt(id, index)),
+  finish: ({ id }) => finishItem(id, true),
+  moveToTop: ({ id }) => saveMove(id, null),
+  delete: ({ id }) => hideItem(id),
+  undo: ({ id }) => restoreItem(id),
+  erase: ({ id }) => eraseItems([id]),
+};
+
+/** Runs the steps on its command line. Prints one byte at the start, and one as each is done. */
+async function main() {
+  writeSync(1, ".");
+  for (const step of JSON.parse(process.argv[2])) {
+    await ACTIONS[step.action](step);
+    writeSync(1, ".");
+  }
+  // Stays until it is killed, or its parent is gone.
+  process.stdin.resume();
+}
+
+void main();
