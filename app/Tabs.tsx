@@ -1,6 +1,6 @@
 import { BottomTabBar, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
 import { Icon } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -23,6 +23,8 @@ export function Tabs(): ReactElement {
   const { colors, fonts } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  // The bar's height is fixed, so it has to make room for larger text. Browsers report no scale.
+  const height = size.target + fontSize.tab * fontScale + bottom;
   return (
     <Tab.Navigator
       tabBar={(props) => (
@@ -34,7 +36,7 @@ export function Tabs(): ReactElement {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
-        tabBarStyle: { height: size.target + fontSize.tab * fontScale + bottom },
+        tabBarStyle: Platform.OS === "web" ? { height: "auto", minHeight: height } : { height },
         tabBarLabelStyle: {
           fontFamily: fonts.labelMedium.fontFamily,
           fontSize: fontSize.tab,

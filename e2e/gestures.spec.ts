@@ -53,6 +53,13 @@ for (const [name, pointerOf] of Object.entries({ mouse, finger })) {
       await expectOrder(page, ["Beta", "Gamma", "Alpha"]);
     });
 
+    test("a short swipe does nothing, and opens nothing", async ({ page }) => {
+      const pointer = await pointerOf(page);
+      await swipe(pointer, row(page, "Alpha"), { x: -30, y: 0 });
+      await swipe(pointer, row(page, "Gamma"), RIGHT);
+      await expectOrder(page, ["Alpha", "Beta"]);
+    });
+
     test("a swipe to the left deletes, with Undo", async ({ page }) => {
       await swipe(await pointerOf(page), row(page, "Beta"), LEFT);
       await expectOrder(page, ["Alpha", "Gamma"]);

@@ -67,6 +67,11 @@ export const layout = StyleSheet.create({
   column: { width: "100%", maxWidth: size.column, alignSelf: "center" },
 });
 
+/** Lighter than Paper's ripple, under which a white card would melt into the ground. */
+export const cardRipple = "rgba(128, 128, 128, 0.12)";
+
+export const liftedShadow = "0 4px 16px rgba(0, 0, 0, 0.3)";
+
 function flatElevation(surface: string): MD3Theme["colors"]["elevation"] {
   return {
     level0: "transparent",

@@ -11,7 +11,7 @@ const NOT_SAVED = "This could not be saved. Please try again.";
 const OUTCOMES: Record<Item["status"], string> = {
   ready: "Saved",
   pending: "Link saved. Its text will follow.",
-  failed: "That could not be read. Its row says why.",
+  failed: "Could not be read. The list says why.",
 };
 
 /** Resolves with null if the listener cancelled. */

@@ -6,10 +6,10 @@ import { usePlayer } from "@/src/hooks/usePlayer";
 import { getBacklogEntry, nextUnreadId } from "@/src/storage/backlog";
 
 /** What to offer while nothing plays: the item last listened to, else the head of the queue. */
-export function useContinueEntry(): BacklogEntry | null {
+export function useContinueEntry(): { entry: BacklogEntry | null; isPending: boolean } {
   const stopped = usePlayer(({ status }) => status === "stopped");
   const lastId = usePlayer(({ place }) => place?.track.item.id);
-  const { data } = useQuery({
+  const { data, isPending } = useQuery({
     queryKey: [...queryKeys.backlog, "continue", lastId],
     queryFn: async () => {
       const itemId = lastId ?? (await nextUnreadId(null));
@@ -18,5 +18,5 @@ export function useContinueEntry(): BacklogEntry | null {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  return stopped && data ? data : null;
+  return { entry: stopped && data ? data : null, isPending };
 }

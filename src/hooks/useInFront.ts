@@ -7,5 +7,5 @@ function subscribe(onChange: () => void): () => void {
 }
 
 export function useInFront(): boolean {
-  return useSyncExternalStore(subscribe, () => AppState.currentState === "active");
+  return useSyncExternalStore(subscribe, () => AppState.currentState !== "background");
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { Voice } from "@/src/data/model";
@@ -5,12 +6,14 @@ import { queryKeys } from "@/src/data/queryClient";
 import { useInFront } from "@/src/hooks/useInFront";
 import { speechEngine } from "@/src/services/speech";
 
-/** Asks again on coming to the front, since voices are added in the system's settings. */
+/** Asks again on coming into view, since voices are added in the system's settings. */
 export function useVoices(): UseQueryResult<Voice[]> {
+  const inFront = useInFront();
+  const focused = useIsFocused();
   return useQuery({
     queryKey: queryKeys.voices,
     queryFn: () => speechEngine.listVoices(),
     staleTime: 0,
-    enabled: useInFront(),
+    enabled: inFront && focused,
   });
 }

@@ -1,14 +1,15 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
 
 import { Caption } from "@/src/components/common/Caption";
+import { CardButton } from "@/src/components/common/CardButton";
 import { SourceIcon } from "@/src/components/common/SourceIcon";
 import { layout, radius, space, textStyles, useAppTheme } from "@/src/components/theme";
 import type { SourceType } from "@/src/data/model";
 import type { AddMode } from "@/src/hooks/navigation";
 
-const TILE_WIDTH = 88;
+const LAST_SPACE = / (?=\S+$)/;
 
 interface Way {
   mode: AddMode;
@@ -32,14 +33,12 @@ interface Props {
 
 export function AddWays({ chosen, disabled, onChoose }: Props): ReactElement {
   const { colors, sources } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
   return (
     <View style={chosen ? styles.tiles : styles.rows}>
       {WAYS.map(({ mode, source, label, hint }) => (
-        <TouchableRipple
+        <CardButton
           key={mode}
           borderless
-          role="button"
           aria-label={label}
           aria-current={mode === chosen}
           accessibilityState={{ selected: mode === chosen }}
@@ -49,13 +48,15 @@ export function AddWays({ chosen, disabled, onChoose }: Props): ReactElement {
           style={[
             styles.way,
             { backgroundColor: mode === chosen ? sources[source].soft : colors.surface },
-            chosen && { flexGrow: 1, flexBasis: TILE_WIDTH * fontScale },
+            chosen && styles.shrunk,
           ]}
         >
           <View style={chosen ? styles.tile : styles.row}>
             <SourceIcon type={source} />
             {chosen ? (
-              <Text style={[textStyles.caption, styles.tileLabel]}>{label}</Text>
+              <Text style={[textStyles.caption, styles.tileLabel]}>
+                {label.replace(LAST_SPACE, "\n")}
+              </Text>
             ) : (
               <View style={layout.fill}>
                 <Text style={textStyles.title}>{label}</Text>
@@ -63,7 +64,7 @@ export function AddWays({ chosen, disabled, onChoose }: Props): ReactElement {
               </View>
             )}
           </View>
-        </TouchableRipple>
+        </CardButton>
       ))}
     </View>
   );
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
   rows: { gap: space.m },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.s },
   way: { borderRadius: radius.card },
+  shrunk: { flexGrow: 1, minWidth: "30%" },
   row: { flexDirection: "row", alignItems: "center", gap: space.m, padding: space.l },
   tile: { alignItems: "center", gap: space.xs, padding: space.s },
   tileLabel: { fontWeight: "700", textAlign: "center" },

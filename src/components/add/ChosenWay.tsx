@@ -16,8 +16,8 @@ export function ChosenWay({ form }: { form: AddForm }): ReactElement {
       <SaveForm
         key={mode}
         {...saving}
+        label="Web address"
         field={{
-          label: "Web address",
           testID: "url-input",
           value: form.address,
           onChangeText: form.setAddress,
@@ -37,7 +37,8 @@ export function ChosenWay({ form }: { form: AddForm }): ReactElement {
       <SaveForm
         key={mode}
         {...saving}
-        field={{ label: "Title", value: draft.title, onChangeText: draft.setTitle }}
+        label="Title"
+        field={{ value: draft.title, onChangeText: draft.setTitle }}
       >
         <TextPreview text={draft.text} />
       </SaveForm>

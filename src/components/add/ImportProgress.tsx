@@ -16,7 +16,8 @@ export function ImportProgress({ progress, cancel }: Omit<FileImport, "pick">): 
         {progress ? `Reading page ${progress.page} of ${progress.pages}…` : "Opening the file…"}
       </Text>
       <ProgressLine
-        fraction={progress ? progress.page / progress.pages : 0}
+        done={progress?.page ?? 0}
+        total={progress?.pages ?? 0}
         color={colors.primary}
       />
       <ActionButton mode="contained-tonal" onPress={cancel}>

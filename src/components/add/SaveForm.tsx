@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { TextInput, type TextInputProps } from "react-native-paper";
+import { Text, TextInput, type TextInputProps } from "react-native-paper";
 
-import { ActionButton } from "@/src/components/common/ActionButton";
 import { InlineError } from "@/src/components/add/InlineError";
+import { ActionButton } from "@/src/components/common/ActionButton";
 import { Panel } from "@/src/components/common/Panel";
-import { radius, space, useAppTheme } from "@/src/components/theme";
+import { radius, space, textStyles, useAppTheme } from "@/src/components/theme";
 
 interface Props {
-  field: TextInputProps & { label: string };
+  label: string;
+  field: TextInputProps;
   error: string | null;
   busy: boolean;
   onSave: () => void;
@@ -16,13 +17,17 @@ interface Props {
 }
 
 /** One field with its error and Save right below it, so that the keyboard hides none of them. */
-export function SaveForm({ field, error, busy, onSave, children }: Props): ReactElement {
+export function SaveForm({ label, field, error, busy, onSave, children }: Props): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Panel style={styles.form}>
+      {/* Above the field, because a floating label is clipped at large text sizes. */}
+      <Text aria-hidden style={[textStyles.caption, styles.label]}>
+        {label}
+      </Text>
       <TextInput
         mode="outlined"
-        aria-label={field.label}
+        aria-label={label}
         returnKeyType="done"
         readOnly={busy}
         onSubmitEditing={onSave}
@@ -41,5 +46,6 @@ export function SaveForm({ field, error, busy, onSave, children }: Props): React
 
 const styles = StyleSheet.create({
   form: { gap: space.m, padding: space.l },
+  label: { fontWeight: "700", marginBottom: -space.s },
   outline: { borderRadius: radius.card },
 });

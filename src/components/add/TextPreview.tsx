@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 
 import { Caption } from "@/src/components/common/Caption";
+import { UserText } from "@/src/components/common/UserText";
 import { space, textStyles } from "@/src/components/theme";
 
 const PREVIEW_CHARS = 1000;
@@ -13,9 +13,9 @@ export function TextPreview({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.preview}>
       <Caption>Preview · {text.length.toLocaleString("en")} characters</Caption>
-      <Text numberOfLines={PREVIEW_LINES} style={textStyles.body}>
+      <UserText numberOfLines={PREVIEW_LINES} style={textStyles.body}>
         {text.trimStart().slice(0, PREVIEW_CHARS)}
-      </Text>
+      </UserText>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { ContinueCard } from "@/src/components/backlog/ContinueCard";
 import { ActionButton } from "@/src/components/common/ActionButton";
 import { Explanation } from "@/src/components/common/Explanation";
 import { layout } from "@/src/components/theme";
-import { useBacklog } from "@/src/hooks/useBacklog";
+import { useBacklog, useBacklogCounts } from "@/src/hooks/useBacklog";
 import { useContinueEntry } from "@/src/hooks/useContinueEntry";
 import { useScrollLock } from "@/src/hooks/useScrollLock";
 import { hapticTap } from "@/src/services/haptics";
@@ -33,7 +33,8 @@ const NO_ENTRIES: Record<BacklogFilter, ReactElement | null> = {
 
 export function BacklogList({ filter }: { filter: BacklogFilter }): ReactElement | null {
   const { entries, failed, reload, loadMore, move } = useBacklog(filter);
-  const offered = useContinueEntry();
+  const offer = useContinueEntry();
+  const counts = useBacklogCounts();
   const [dragging, setDragging] = useState(false);
   useScrollLock(dragging);
 
@@ -47,7 +48,8 @@ export function BacklogList({ filter }: { filter: BacklogFilter }): ReactElement
       </>
     );
   }
-  if (!entries) return null;
+  // Drawn all at once, so that nothing jumps under a thumb.
+  if (!entries || offer.isPending) return null;
 
   return (
     <DraggableFlatList
@@ -59,22 +61,21 @@ export function BacklogList({ filter }: { filter: BacklogFilter }): ReactElement
           <BacklogRow
             entry={entry}
             lifted={isActive}
-            onLift={drag}
+            onLongPress={drag}
+            onLiftedChange={setDragging}
             first={index === 0}
             last={index === entries.length - 1}
             moveBy={(steps) => move(index, index + steps)}
           />
         );
       }}
-      ListHeaderComponent={offered && filter !== "read" ? <ContinueCard entry={offered} /> : null}
-      ListEmptyComponent={NO_ENTRIES[filter]}
+      ListHeaderComponent={
+        offer.entry && filter !== "read" ? <ContinueCard entry={offer.entry} /> : null
+      }
+      ListEmptyComponent={counts?.all ? NO_ENTRIES[filter] : null}
       activationDistance={dragging ? 1 : NEVER}
-      onDragBegin={() => {
-        hapticTap();
-        setDragging(true);
-      }}
+      onDragBegin={hapticTap}
       onPlaceholderIndexChange={hapticTap}
-      onRelease={() => setDragging(false)}
       onDragEnd={({ from, to }) => move(from, to)}
       onEndReached={loadMore}
       windowSize={5}

@@ -1,12 +1,12 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
 
 import { rowActions, type RowPosition } from "@/src/components/backlog/rowActions";
 import { RowContent } from "@/src/components/backlog/RowContent";
 import { RowMenu } from "@/src/components/backlog/RowMenu";
 import { SwipeActions } from "@/src/components/backlog/SwipeActions";
-import { radius, space, useAppTheme } from "@/src/components/theme";
+import { CardButton } from "@/src/components/common/CardButton";
+import { liftedShadow, radius, space, useAppTheme } from "@/src/components/theme";
 import type { BacklogEntry } from "@/src/data/model";
 import { useAppNavigation } from "@/src/hooks/navigation";
 import { useSwipeGuard } from "@/src/hooks/useSwipeGuard";
@@ -16,16 +16,26 @@ const LONG_PRESS_MS = 350;
 interface Props extends RowPosition {
   entry: BacklogEntry;
   lifted: boolean;
-  onLift: () => void;
+  onLongPress: () => void;
+  onLiftedChange: (lifted: boolean) => void;
 }
 
-export function BacklogRow({ entry, lifted, onLift, ...position }: Props): ReactElement {
+export function BacklogRow(props: Props): ReactElement {
+  const { entry, lifted, onLongPress, onLiftedChange, ...position } = props;
   const { item } = entry;
   const { colors } = useAppTheme();
   const navigation = useAppNavigation();
   const { toggleRead, remove, all } = rowActions(item, position);
   const swipeGuard = useSwipeGuard();
   const open = (): void => navigation.navigate("Reader", { itemId: item.id });
+
+  // The list's own events miss a drag that ends because its items changed.
+  useEffect(() => {
+    if (!lifted) return;
+    onLiftedChange(true);
+    return () => onLiftedChange(false);
+  }, [lifted, onLiftedChange]);
+
   return (
     <View style={[styles.cell, lifted && styles.lifted]}>
       <SwipeActions
@@ -38,19 +48,18 @@ export function BacklogRow({ entry, lifted, onLift, ...position }: Props): React
           onStartShouldSetResponderCapture={swipeGuard.onTouch}
           style={{ backgroundColor: colors.surface }}
         >
-          <TouchableRipple
+          <CardButton
             testID="item-row"
-            role="button"
             accessibilityActions={all.map(({ label }) => ({ name: label, label }))}
             onAccessibilityAction={({ nativeEvent }) =>
               all.find(({ label }) => label === nativeEvent.actionName)?.run()
             }
             onPress={() => swipeGuard.unlessSwiped(open)}
-            onLongPress={onLift}
+            onLongPress={onLongPress}
             delayLongPress={LONG_PRESS_MS}
           >
             <RowContent entry={entry} />
-          </TouchableRipple>
+          </CardButton>
           <View style={styles.menu}>
             <RowMenu title={item.title} actions={all} />
           </View>
@@ -62,6 +71,6 @@ export function BacklogRow({ entry, lifted, onLift, ...position }: Props): React
 
 const styles = StyleSheet.create({
   cell: { marginHorizontal: space.l, marginBottom: space.m, borderRadius: radius.card },
-  lifted: { transform: [{ scale: 1.03 }], boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)" },
+  lifted: { transform: [{ scale: 1.03 }], boxShadow: liftedShadow },
   menu: { position: "absolute", top: space.m, right: 0 },
 });

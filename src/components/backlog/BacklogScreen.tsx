@@ -7,7 +7,7 @@ import { EmptyBacklog } from "@/src/components/backlog/EmptyBacklog";
 import { Screen } from "@/src/components/common/Screen";
 import { Segments } from "@/src/components/common/Segments";
 import { layout, space } from "@/src/components/theme";
-import { useAppNavigation } from "@/src/hooks/navigation";
+import { useAppNavigation, type AddMode } from "@/src/hooks/navigation";
 import { useBacklogCounts } from "@/src/hooks/useBacklog";
 import type { BacklogFilter } from "@/src/storage/backlog";
 
@@ -22,10 +22,10 @@ export function BacklogScreen(): ReactElement {
   const [filter, setFilter] = useState<BacklogFilter>("unread");
   const counts = useBacklogCounts();
 
-  function openAdd(): void {
+  function openAdd(mode?: AddMode): void {
     // What is about to be saved should be in view afterwards.
     if (filter === "read") setFilter("unread");
-    navigation.navigate("Add");
+    navigation.navigate("Add", { mode });
   }
 
   return (
@@ -33,8 +33,12 @@ export function BacklogScreen(): ReactElement {
       <View style={[layout.column, styles.filters]}>
         <Segments label="Show" options={FILTERS} value={filter} onChange={setFilter} />
       </View>
-      {counts?.all === 0 ? <EmptyBacklog /> : <BacklogList key={filter} filter={filter} />}
-      <AddButton onPress={openAdd} />
+      {counts?.all === 0 ? (
+        <EmptyBacklog onChoose={openAdd} />
+      ) : (
+        <BacklogList key={filter} filter={filter} />
+      )}
+      <AddButton onPress={() => openAdd()} />
     </Screen>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
 
 import { Caption } from "@/src/components/common/Caption";
+import { CardButton } from "@/src/components/common/CardButton";
 import { formatTime } from "@/src/components/common/formatTime";
 import { IconAction } from "@/src/components/common/IconAction";
-import { ItemTitle } from "@/src/components/backlog/ItemTitle";
 import { Panel } from "@/src/components/common/Panel";
 import { ProgressLine } from "@/src/components/common/ProgressLine";
+import { UserText } from "@/src/components/common/UserText";
 import { size, space, textStyles, useAppTheme } from "@/src/components/theme";
 import type { BacklogEntry } from "@/src/data/model";
 import { useAppNavigation } from "@/src/hooks/navigation";
@@ -24,22 +24,21 @@ export function ContinueCard({ entry }: { entry: BacklogEntry }): ReactElement {
   const { ticks, ticksHeard } = useEntryProgress(entry);
   return (
     <Panel testID="continue-card" style={styles.card}>
-      <TouchableRipple
-        role="button"
-        onPress={() => navigation.navigate("Reader", { itemId: item.id })}
-      >
+      <CardButton onPress={() => navigation.navigate("Reader", { itemId: item.id })}>
         <View style={styles.content}>
           <View style={styles.heading}>
             <Caption>{ticksHeard > 0 ? "Continue" : "Up next"}</Caption>
-            <ItemTitle item={item} numberOfLines={3} style={textStyles.headline} />
+            <UserText numberOfLines={2} style={textStyles.headline}>
+              {item.title}
+            </UserText>
           </View>
-          <ProgressLine fraction={ticksHeard / ticks} color={accent} />
+          <ProgressLine done={ticksHeard} total={ticks} color={accent} />
           <View style={styles.times}>
             <Caption>{formatTime(ticksToSeconds(ticksHeard, rate))}</Caption>
             <Caption>{formatTime(ticksToSeconds(ticks, rate))}</Caption>
           </View>
         </View>
-      </TouchableRipple>
+      </CardButton>
       <View style={[styles.play, { backgroundColor: solid }]}>
         <IconAction
           icon="play"

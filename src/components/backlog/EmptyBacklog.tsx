@@ -5,16 +5,15 @@ import { AddWays } from "@/src/components/add/AddWays";
 import { ADD_BUTTON_CLEARANCE } from "@/src/components/backlog/AddButton";
 import { Explanation } from "@/src/components/common/Explanation";
 import { layout, space } from "@/src/components/theme";
-import { useAppNavigation } from "@/src/hooks/navigation";
+import type { AddMode } from "@/src/hooks/navigation";
 
-export function EmptyBacklog(): ReactElement {
-  const navigation = useAppNavigation();
+export function EmptyBacklog({ onChoose }: { onChoose: (mode: AddMode) => void }): ReactElement {
   return (
     <ScrollView contentContainerStyle={[layout.column, styles.content]}>
       <Explanation icon="headphones" title="Nothing saved yet">
-        Keep what you mean to get to, and listen to it on the go.
+        Save it now, hear it later.
       </Explanation>
-      <AddWays onChoose={(mode) => navigation.navigate("Add", { mode })} />
+      <AddWays onChoose={onChoose} />
     </ScrollView>
   );
 }

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { formatTime } from "@/src/components/common/formatTime";
 import { IconAction } from "@/src/components/common/IconAction";
-import { ItemTitle } from "@/src/components/backlog/ItemTitle";
 import { ProgressLine } from "@/src/components/common/ProgressLine";
+import { UserText } from "@/src/components/common/UserText";
 import { layout, size, space, textStyles, useAppTheme } from "@/src/components/theme";
 import { useAppNavigation } from "@/src/hooks/navigation";
 import { progressAt } from "@/src/hooks/useEntryProgress";
@@ -41,7 +41,9 @@ export function MiniPlayer(): ReactElement | null {
           style={layout.fill}
         >
           <View style={styles.text}>
-            <ItemTitle item={item} numberOfLines={1} style={[textStyles.title, { color }]} />
+            <UserText numberOfLines={1} style={[textStyles.title, { color }]}>
+              {item.title}
+            </UserText>
             <Text style={[textStyles.caption, { color }]}>
               {clock(ticksHeard)} / {clock(ticks)}
             </Text>
@@ -56,7 +58,7 @@ export function MiniPlayer(): ReactElement | null {
           onPress={() => (playing ? player.pause() : player.play())}
         />
       </View>
-      <ProgressLine fraction={ticksHeard / ticks} color={color} />
+      <ProgressLine done={ticksHeard} total={ticks} color={color} />
     </View>
   );
 }

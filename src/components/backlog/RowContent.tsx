@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { describeEntry } from "@/src/components/backlog/describeEntry";
 import { Caption } from "@/src/components/common/Caption";
-import { ItemTitle } from "@/src/components/backlog/ItemTitle";
 import { ProgressLine } from "@/src/components/common/ProgressLine";
 import { SourceIcon } from "@/src/components/common/SourceIcon";
+import { UserText } from "@/src/components/common/UserText";
 import { radius, size, space, textStyles, useAppTheme } from "@/src/components/theme";
 import type { BacklogEntry } from "@/src/data/model";
 import { sourceLabel } from "@/src/data/sourceLabel";
@@ -24,16 +24,19 @@ export function RowContent({ entry }: { entry: BacklogEntry }): ReactElement {
     <View style={styles.row}>
       <SourceIcon type={item.sourceType} />
       <View style={styles.text}>
-        <ItemTitle
-          item={item}
+        <UserText
           numberOfLines={3}
           style={[textStyles.title, read && { color: colors.onSurfaceVariant }]}
-        />
+        >
+          {item.title}
+        </UserText>
         <View style={styles.details}>
           <Caption numberOfLines={1} style={styles.shrink}>
-            {sourceLabel(item)} ·
+            {sourceLabel(item)}
           </Caption>
-          <Caption style={styles.shrink}>{describeEntry(item, progress, rate)}</Caption>
+          <Caption style={[styles.shrink, styles.state]}>
+            {describeEntry(item, progress, rate)}
+          </Caption>
           {entry.summaryState === "ready" && (
             <Caption style={[styles.badge, { backgroundColor: soft, color: accent }]}>
               Summary
@@ -48,7 +51,8 @@ export function RowContent({ entry }: { entry: BacklogEntry }): ReactElement {
         {item.status === "ready" && (
           <View style={styles.progress}>
             <ProgressLine
-              fraction={finished ? 1 : progress.ticksHeard / progress.ticks}
+              done={finished ? progress.ticks : progress.ticksHeard}
+              total={progress.ticks}
               color={accent}
             />
           </View>
@@ -61,8 +65,9 @@ export function RowContent({ entry }: { entry: BacklogEntry }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.m, padding: space.l, paddingRight: size.target },
   text: { flex: 1, gap: 2 },
-  details: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: space.s },
   shrink: { flexShrink: 1 },
+  state: { fontWeight: "700" },
   badge: {
     fontWeight: "700",
     paddingHorizontal: space.s,

@@ -32,10 +32,10 @@ export function SwipeActions(props: Props): ReactElement {
       rightThreshold={SWIPE_DISTANCE}
       containerStyle={styles.container}
       onSwipeableOpenStartDrag={props.onSwipeStart}
-      onSwipeableWillOpen={(direction) =>
-        (direction === SwipeDirection.RIGHT ? toRight : toLeft).run()
-      }
-      onSwipeableOpen={() => swipeable.current?.close()}
+      onSwipeableWillOpen={(direction) => {
+        (direction === SwipeDirection.RIGHT ? toRight : toLeft).run();
+        swipeable.current?.close();
+      }}
       renderLeftActions={() => (
         <View style={[styles.behind, { backgroundColor: colors.primary }]}>
           <Icon source={toRight.icon} size={size.icon} color={colors.onPrimary} />

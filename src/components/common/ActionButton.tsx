@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from "react-native-paper";
 
 import { fontSize, size } from "@/src/components/theme";
 
-/** Paper's button at a full-size target, with a label that is not clipped at large text sizes. */
+/** Paper's button at a full-size target, with a bold label. */
 export function ActionButton(props: ButtonProps): ReactElement {
   return <Button contentStyle={styles.content} labelStyle={styles.label} {...props} />;
 }

@@ -2,23 +2,24 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 interface Props {
-  /** From 0 to 1. */
-  fraction: number;
+  done: number;
+  total: number;
   color: string;
 }
 
-export function ProgressLine({ fraction, color }: Props): ReactElement {
+export function ProgressLine({ done, total, color }: Props): ReactElement {
+  const percent = total > 0 ? (100 * done) / total : 0;
   return (
     <View
       role="progressbar"
       aria-label="Progress"
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(fraction * 100)}
+      aria-valuenow={Math.round(percent)}
       style={styles.line}
     >
       <View style={[StyleSheet.absoluteFill, styles.track, { backgroundColor: color }]} />
-      <View style={[styles.line, { width: `${fraction * 100}%`, backgroundColor: color }]} />
+      <View style={[styles.line, { width: `${percent}%`, backgroundColor: color }]} />
     </View>
   );
 }

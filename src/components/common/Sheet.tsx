@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Animated, Modal, PanResponder, Pressable, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconAction } from "@/src/components/common/IconAction";
+import { UserText } from "@/src/components/common/UserText";
 import { layout, radius, size, space, textStyles, useAppTheme } from "@/src/components/theme";
 
 const RISE = 320;
@@ -66,9 +66,9 @@ function OpenSheet({ onDismiss, title, children }: Omit<Props, "visible">): Reac
           <View {...pull.panHandlers}>
             <View style={[styles.handle, { backgroundColor: colors.outline }]} />
             <View style={styles.heading}>
-              <Text role="heading" numberOfLines={2} style={[textStyles.title, layout.fill]}>
+              <UserText role="heading" numberOfLines={2} style={[textStyles.title, layout.fill]}>
                 {title}
-              </Text>
+              </UserText>
               <IconAction icon="close" label="Close" onPress={onDismiss} />
             </View>
           </View>

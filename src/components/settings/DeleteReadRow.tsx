@@ -16,7 +16,6 @@ export function DeleteReadRow(): ReactElement {
   return (
     <>
       <SettingRow
-        role="button"
         title="Delete all read items"
         explanation={count > 0 ? `Erase ${items} from this device.` : "You have no read items."}
         disabled={count === 0}

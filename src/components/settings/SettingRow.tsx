@@ -1,26 +1,26 @@
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
 
+import { CardButton } from "@/src/components/common/CardButton";
 import { Panel } from "@/src/components/common/Panel";
 import { SettingText, type SettingTextProps } from "@/src/components/settings/SettingText";
 import { space } from "@/src/components/theme";
 
 type Props = SettingTextProps &
-  Omit<ComponentProps<typeof TouchableRipple>, "children"> & { control: ReactNode };
+  Omit<ComponentProps<typeof CardButton>, "children"> & { control: ReactNode };
 
 /** The whole row is the target. The control at its right only shows the state. */
 export function SettingRow({ title, explanation, control, ...touchable }: Props): ReactElement {
   return (
     <Panel>
-      <TouchableRipple aria-label={title} accessibilityHint={explanation} {...touchable}>
+      <CardButton aria-label={title} accessibilityHint={explanation} {...touchable}>
         <View style={styles.row}>
           <SettingText title={title} explanation={explanation} />
           <View aria-hidden pointerEvents="none">
             {control}
           </View>
         </View>
-      </TouchableRipple>
+      </CardButton>
     </Panel>
   );
 }

@@ -40,7 +40,7 @@ export function SettingsScreen(): ReactElement {
           <Panel style={styles.view}>
             <SettingText
               title="Default view"
-              explanation="What an item starts in when it has a 10-minute version."
+              explanation="Which text an item starts in, once it has a summary."
             />
             <Segments
               label="Default view"

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { Platform } from "react-native";
-import { Switch } from "react-native-paper";
+import { Platform, Switch, type SwitchProps } from "react-native";
 
 import { SettingRow } from "@/src/components/settings/SettingRow";
 import type { SettingTextProps } from "@/src/components/settings/SettingText";
@@ -12,25 +11,20 @@ interface Props extends SettingTextProps {
 }
 
 export function SwitchRow({ value, onChange, ...text }: Props): ReactElement {
-  const { colors, sources } = useAppTheme();
-  const on = sources.txt.solid;
-  const thumb = sources.txt.onSolid;
+  const { colors } = useAppTheme();
+  const ink = {
+    thumbColor: value ? colors.primary : colors.outline,
+    trackColor: { true: colors.outline, false: colors.surfaceVariant },
+  };
   // Only a disabled input leaves the browser's focus order. Its colours stay as they are given.
-  const web = { disabled: true, activeTrackColor: on, activeThumbColor: thumb };
+  const web = { ...ink, activeThumbColor: colors.primary, disabled: true };
   return (
     <SettingRow
       {...text}
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
-      control={
-        <Switch
-          value={value}
-          thumbColor={thumb}
-          trackColor={{ true: on, false: colors.outline }}
-          {...(Platform.OS === "web" && web)}
-        />
-      }
+      control={<Switch value={value} {...Platform.select<SwitchProps>({ android: ink, web })} />}
     />
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text, TouchableRipple } from "react-native-paper";
+import { Icon, Text } from "react-native-paper";
 
 import { Caption } from "@/src/components/common/Caption";
+import { CardButton } from "@/src/components/common/CardButton";
 import { IconAction } from "@/src/components/common/IconAction";
 import { layout, radius, size, space, textStyles, useAppTheme } from "@/src/components/theme";
 import type { Voice } from "@/src/data/model";
@@ -36,7 +37,7 @@ export function VoiceRow({ voice, selected, first, last }: Props): ReactElement 
         last && styles.last,
       ]}
     >
-      <TouchableRipple
+      <CardButton
         role="radio"
         aria-checked={selected}
         onPress={() => void changeSettings(choice)}
@@ -53,7 +54,7 @@ export function VoiceRow({ voice, selected, first, last }: Props): ReactElement 
             <Caption>{detail}</Caption>
           </View>
         </View>
-      </TouchableRipple>
+      </CardButton>
       <IconAction
         icon="volume-high"
         label={`Preview ${voice.name}`}
