@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { sentencesOf } from "@/src/text/sentences";
 import { TEN_MINUTES } from "@/src/text/timeline";

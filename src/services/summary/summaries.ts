@@ -20,7 +20,7 @@ export function isSummarySupported(): Promise<boolean> {
 }
 
 /** Storage keeps the order of writes, so a later state always wins. */
-async function recordState(itemId: string, state: SummaryState): Promise<void> {
+async function recordState(itemId: string, state: Exclude<SummaryState, "ready">): Promise<void> {
   try {
     await setSummaryState(itemId, state);
     await announceChange(itemId);
