@@ -13,7 +13,9 @@ import {
   currentIndex,
   expectCurrent,
   numberedText,
+  railPoint,
   readText,
+  scrubTo,
   sentence,
 } from "./support/reader";
 
@@ -127,13 +129,13 @@ test("the scrubber shows the times at the current speed, and seeks by tap, drag 
   await readText(page, "This one is just forty characters long. ".repeat(90));
   const slider = page.getByRole("slider", { name: "Position" });
   await expect(slider).toHaveText(/^0:00(3:5\d|4:00)$/);
-  const { x, y, width, height } = (await slider.boundingBox())!;
-  expect(height).toBeGreaterThanOrEqual(48);
+  expect((await slider.boundingBox())!.height).toBeGreaterThanOrEqual(48);
 
-  await page.mouse.click(x + width * 0.505, y + height / 2);
+  await scrubTo(page, 0.505);
   await expectCurrent(page, 45);
   await page.mouse.down();
-  await page.mouse.move(x + width * 0.105, y - 100, { steps: 4 });
+  const [x, y] = await railPoint(page, 0.105);
+  await page.mouse.move(x, y - 100, { steps: 4 });
   await expect(slider).toHaveText(/^0:25/);
   await expectCurrent(page, 45);
   await page.mouse.up();

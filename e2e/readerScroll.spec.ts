@@ -7,6 +7,7 @@ import {
   expectCurrent,
   numberedText,
   readText,
+  scrubTo,
   sentence,
 } from "./support/reader";
 
@@ -43,11 +44,6 @@ async function watchCurrentSentence(page: Page) {
     return seen;
   });
   return () => tops.evaluate((seen) => [...seen]);
-}
-
-async function scrubTo(page: Page, fraction: number) {
-  const { x, y, width, height } = (await page.getByRole("slider").boundingBox())!;
-  await page.mouse.click(x + width * fraction, y + height / 2);
 }
 
 test("the spoken sentence stays in view, from page to page of the text", async ({
@@ -201,12 +197,12 @@ test("turning the screen keeps the sentence in view, and goes on following", asy
 test("with reduced motion the page moves in one step", async ({ page, speech }) => {
   await page.emulateMedia({ reducedMotion: "reduce" });
   await readText(page, numberedText(100));
-  await sentence(page, 5).click();
-  await expectCurrent(page, 5);
+  await sentence(page, 6).click();
+  await expectCurrent(page, 6);
   await restingScrollTop(page);
   const tops = await watchCurrentSentence(page);
-  await speech.finish("Line 5 ");
-  await expectCurrent(page, 6);
+  await speech.finish("Line 6 ");
+  await expectCurrent(page, 7);
   await restingScrollTop(page);
   expect(await tops()).toHaveLength(1);
 });

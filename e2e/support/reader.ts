@@ -38,3 +38,14 @@ export async function readText(page: Page, text: string, title = "Field notes") 
   await openItem(page, title);
   await expect(current(page)).toBeVisible();
 }
+
+/** The point on the scrubber's rail at a share of its length. */
+export async function railPoint(page: Page, fraction: number): Promise<[number, number]> {
+  const rail = page.getByRole("slider").locator("> *");
+  const { x, y, width } = (await rail.boundingBox())!;
+  return [x + width * fraction, y];
+}
+
+export async function scrubTo(page: Page, fraction: number) {
+  await page.mouse.click(...(await railPoint(page, fraction)));
+}

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ItemTitle } from "@/src/components/backlog/ItemTitle";
 import { Caption } from "@/src/components/common/Caption";
+import { UserText } from "@/src/components/common/UserText";
 import { layout, space, textStyles, useAppTheme } from "@/src/components/theme";
 import type { Item } from "@/src/data/model";
 import { sourceLabel } from "@/src/data/sourceLabel";
@@ -17,7 +17,9 @@ export function ItemHeading({ item, children }: Props): ReactElement {
   return (
     <View style={[layout.column, styles.heading]}>
       <Caption style={[styles.source, { color: accent }]}>{sourceLabel(item)}</Caption>
-      <ItemTitle role="heading" item={item} style={textStyles.headline} />
+      <UserText role="heading" style={textStyles.headline}>
+        {item.title}
+      </UserText>
       {children}
     </View>
   );

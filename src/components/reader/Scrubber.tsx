@@ -11,6 +11,8 @@ import { useScreenReader } from "@/src/hooks/useScreenReader";
 import { useSettings } from "@/src/hooks/useSettings";
 import { ticksToSeconds } from "@/src/text/timeline";
 
+/** Lets a finger take hold of the thumb at either end. */
+const OVERHANG = space.m;
 const STEP_SHARE = 0.05;
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
@@ -35,7 +37,7 @@ interface Props {
 export function Scrubber({ place, controls, color }: Props): ReactElement {
   const { rate } = useSettings();
   const { ticks } = place.track.extent;
-  const { dragged, dragProps } = useScrubDrag(controls.scrub);
+  const { dragged, dragProps } = useScrubDrag(OVERHANG, controls.scrub);
   const fraction = dragged ?? place.sentence.tickStart / Math.max(1, ticks);
   const total = ticksToSeconds(ticks, rate);
   const elapsed = fraction * total;
@@ -99,7 +101,13 @@ export function Scrubber({ place, controls, color }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.target, paddingTop: space.xl, cursor: "pointer" },
+  target: {
+    minHeight: size.target,
+    marginHorizontal: -OVERHANG,
+    paddingHorizontal: OVERHANG,
+    paddingTop: space.xl,
+    cursor: "pointer",
+  },
   // Touches must land on the target, from whose edge they are measured.
   face: { gap: space.s, pointerEvents: "none" },
   rail: { height: space.xs, borderRadius: space.xs, justifyContent: "center" },

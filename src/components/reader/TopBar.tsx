@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ItemTitle } from "@/src/components/backlog/ItemTitle";
 import { IconAction } from "@/src/components/common/IconAction";
+import { UserText } from "@/src/components/common/UserText";
 import { layout, space, textStyles, useAppTheme } from "@/src/components/theme";
 import type { Item } from "@/src/data/model";
 import { useAppNavigation } from "@/src/hooks/navigation";
@@ -20,12 +20,14 @@ export function TopBar({ item }: { item?: Item }): ReactElement {
         onPress={() => navigation.goBack()}
       />
       {item && (
-        <ItemTitle
+        <UserText
           role="heading"
-          item={item}
+
           numberOfLines={1}
           style={[textStyles.title, layout.fill]}
-        />
+        >
+          {item.title}
+        </UserText>
       )}
     </View>
   );

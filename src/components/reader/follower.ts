@@ -59,6 +59,8 @@ export class Follower<Row> {
   isByListener({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
     clearTimeout(this.settling);
     if (this.row === null) return false;
+    // A page that changes its size is scrolled by the system.
+    if (Math.abs(layoutMeasurement.height - this.pageHeight) > 1) this.atRest = false;
     const farthest = Math.max(0, contentSize.height - layoutMeasurement.height);
     const onTarget = Math.abs(contentOffset.y - Math.min(this.target(), farthest)) <= NEAR_ENOUGH;
     if (!onTarget && (this.handOnPage || this.atRest)) return true;
@@ -83,9 +85,13 @@ export class Follower<Row> {
   }
 
   private target(): number {
-    const { list, row } = this;
-    if (row === null || !list?.getLayout(row)) return 0;
-    return restingOffset(this.boxOf(row), list.getWindowSize().height, this.heard);
+    const { row } = this;
+    return row === null ? 0 : restingOffset(this.boxOf(row), this.pageHeight, this.heard);
+  }
+
+  /** FlashList throws if it is asked before its first layout. */
+  private get pageHeight(): number {
+    return this.list?.getLayout(0) ? this.list.getWindowSize().height : 0;
   }
 
   private boxOf(row: number): { top: number; height: number } {

@@ -10,7 +10,8 @@ interface ScrubDrag {
   dragProps: ViewProps;
 }
 
-export function useScrubDrag(onDrop: (fraction: number) => void): ScrubDrag {
+/** `inset` is how far the target reaches past each end of its rail. */
+export function useScrubDrag(inset: number, onDrop: (fraction: number) => void): ScrubDrag {
   const [drag, setDrag] = useState<{ fraction: number; dropped: boolean } | null>(null);
   const rail = useRef({ left: 0, width: 1 });
 
@@ -30,11 +31,11 @@ export function useScrubDrag(onDrop: (fraction: number) => void): ScrubDrag {
   return {
     dragged: drag?.fraction ?? null,
     dragProps: {
-      onLayout: ({ nativeEvent }) => (rail.current.width = nativeEvent.layout.width),
+      onLayout: ({ nativeEvent }) => (rail.current.width = nativeEvent.layout.width - 2 * inset),
       onStartShouldSetResponder: () => true,
       onResponderTerminationRequest: () => false,
       onResponderGrant(event) {
-        rail.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
+        rail.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX + inset;
         moveTo(event, false);
       },
       onResponderMove: (event) => moveTo(event, false),
