@@ -57,6 +57,7 @@ describe("ellipses", () => {
   test.each([
     "It was ... well, odd...see . . . the thing is . . . I forgot.",
     "Wait...¦ What was that…¦ Nothing.",
+    '"... The sea was calm."',
     "I never said so....¦ She left.",
     "He trails off here . . . .¦ A new thought follows.",
     "The custom faded . . . but lived on.¦ . . . It was never lost. . . .",

@@ -1,3 +1,4 @@
+import { isSpeakable } from "@/src/text/characters";
 import {
   ABBREVIATIONS,
   LEADING_ABBREVIATIONS,
@@ -10,6 +11,7 @@ import type { Stop } from "@/src/text/stop";
 const NEXT_WORD = /^[\s"'“‘«([{*_–—-]*([A-Za-zÀ-ÿ]*)(.?)/;
 /** "J", "U.S", "a.m", "Ph.D" */
 const INITIALS = /^(?:[A-Za-z]{1,2}\.){1,5}[A-Za-z]{1,2}$|^[A-Za-z]$/;
+const ELLIPSIS = /^(?:…|\. ?\. ?\.|\.\.)$/;
 const SPEECH_TAG =
   /^ (?!He |She |They |We |It |The )(?:[A-Z][\w.]* ){1,3}(?:said|says|asked|asks|cried|shouted|yelled|replied|answered|exclaimed|whispered|called|demanded)\b/;
 const SOURCE_IN_BRACKETS = /^ \([^()]{1,60}\)[.,;]/;
@@ -30,7 +32,7 @@ export function endsEnglishSentence(stop: Stop): boolean {
   if (marks === ".") return endsAtFullStop(stop, next);
   if (next.kind === "lowercase") return /[!?]/.test(marks) && before === before.toLowerCase();
   // After an ellipsis, "I" may as well go on with the same thought.
-  if (/^(?:…|\. ?\. ?\.|\.\.)$/.test(marks)) return closers !== "" || next.word !== "I";
+  if (ELLIPSIS.test(marks)) return isSpeakable(before) && (closers !== "" || next.word !== "I");
   if (closers !== "") return !SPEECH_TAG.test(after);
   return next.kind === "opener" || !NAME_WITH_MARK.test(lastWord(before));
 }

@@ -19,7 +19,7 @@ export const NUMBER_ABBREVIATIONS = words(`
 /** Abbreviations that may stand inside a sentence or at its end. */
 export const ABBREVIATIONS = words(`
   etc al inc ltd co corp bros llc plc jr sr esq dept univ assn assoc govt inst intl natl mfg misc
-  st dr ave blvd rd hwy ln sq ft yd mi oz lb lbs pt qt tsp tbsp hr hrs mins yr yrs mo wk
+  st dr ave blvd rd hwy ln sq ft yd mi oz lb lbs pt qt tsp tbsp hr hrs mins yr yrs mo wk deg
   pp vol vols ed eds edn trans ibid cit seq resp avg sp spp
   jan feb aug sep sept oct nov dec tues thur thurs
   ala ariz calif colo conn fla ga kan ky md mich minn neb nev okla tenn va vt wis wyo
@@ -41,7 +41,8 @@ export const SENTENCE_OPENERS = words(`
   Between Over Under Through According However Therefore Thus Hence Meanwhile Moreover Furthermore
   Nevertheless Instead Otherwise Also Still Then Now Later Soon Next Finally Today Tomorrow Yesterday
   Sometimes Often Perhaps Maybe Indeed Only Even Just Is Are Was Were Do Does Did Has Have Had Can
-  Could Would Should Shall Must Let Please Yes Well See Mr Mrs Ms
+  Could Would Should Shall Must Let Please Yes Well See Mr Mrs Ms Afterwards Additionally Consequently
+  Eventually Unfortunately Similarly Recently Currently Overall Unlike Within Like Thanks Thank
 `);
 
 /** A line that stops at one of these was wrapped. */

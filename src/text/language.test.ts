@@ -11,7 +11,7 @@ test.each([
   ["使うのは npm install", "ja", "ja"],
   ["詳しくは次を見る。\nhttps://example.com/a-b", "ja ja", "ja"],
   ["The word 寿司 means a dish of rice. OK.", "en en", "en"],
-  ["Good morning. おはよう。", "en ja", "mixed"],
+  ["Good Morning. おはよう。", "en ja", "mixed"],
   ["終わり。\n\nResults\n\nSales rose in May.", "ja en en", "mixed"],
   ["12345", "en", "en"],
 ])("%j is %s", (raw, languages, itemLanguage) => {

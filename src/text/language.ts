@@ -2,7 +2,9 @@ import type { Language } from "@/src/data/model";
 
 /** Kana, kanji, Japanese punctuation, and full- and half-width forms. */
 const JAPANESE = /[\u3001-\u30ff\u3400-\u9fff\uf900-\ufaff\uff01-\uff9f\ud840-\ud87f]/;
-const LOWERCASE_WORD = / [a-z]/;
+/** In Japanese punctuation or hiragana. */
+const ENDS_AS_JAPANESE = /[、-ゟ！？）．]$/;
+const SECOND_WORD = / [A-Za-z]/;
 const ENDS_WITH_STOP = /[.!?]["'”’)]?$/;
 
 export function hasJapanese(text: string): boolean {
@@ -22,14 +24,14 @@ export function languageBetween(previous?: Language, next?: Language): Language 
 
 /** A Japanese voice can read Latin words, but not the reverse, so the doubt goes to Japanese. */
 function onlyQuotesJapanese(text: string): boolean {
-  if (!text.includes(" ") || hasJapanese(text.slice(-1))) return false;
+  if (!text.includes(" ") || ENDS_AS_JAPANESE.test(text)) return false;
   if (countUpTo(2, / [a-z]/g, text) < 2) return false;
   return text.length > 4 * (text.split(JAPANESE).length - 1);
 }
 
 /** More than a name or an "OK": a short sentence, or a longer run of words. */
 function isEnglishPhrase(text: string): boolean {
-  if (LOWERCASE_WORD.test(text) && ENDS_WITH_STOP.test(text)) return true;
+  if (SECOND_WORD.test(text) && ENDS_WITH_STOP.test(text)) return true;
   return countUpTo(3, / [a-z]/g, text) === 3 || countUpTo(5, / [A-Za-z]/g, text) === 5;
 }
 

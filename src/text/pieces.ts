@@ -9,6 +9,7 @@ import { spokenForm } from "@/src/text/spokenForm";
 
 /** Every rule sees only this much at a time, which keeps any input linear and each step short. */
 const VIEW_CHARS = MAX_SENTENCE_CHARS + 80;
+/** After more white space than this, the view is taken afresh. */
 const MAX_GAP = 8;
 
 /** The last comma, but not that of "1,000", with the quotes and notes that follow it. */
@@ -37,7 +38,6 @@ export function* piecesOf(paragraphs: Iterable<Paragraph>): Generator<Piece, und
       const untrimmed = paragraph.text.slice(start, start + VIEW_CHARS);
       const view = untrimmed.trimStart();
       start += untrimmed.length - view.length;
-      // A wide gap has used up the view.
       if (untrimmed.length - view.length > MAX_GAP || view === "") continue;
       const readings = allReadings.within(start, start + view.length);
       const text = view.slice(0, pieceLength(view, start, readings)).trimEnd();

@@ -24,6 +24,7 @@ test.each([
   ["a wrap before a name", "The first boat of the season was built by old Captain\nHale in 1921."],
   ["a wrap after a title", "We asked Mr.\nHale."],
   ["a wrap before a number", "The whole story of the wreck is told on page\n12. Then it moves on."],
+  ["a wrap at a quoted word", "The cook had promised all of us a plate of 寿司\nfor lunch."],
   ["a narrow column", "It was a long\nwait for\nnothing much."],
 ])("%s is joined", (_, raw) => {
   expect(texts(raw)).toEqual([raw.replaceAll("\n", " ")]);
