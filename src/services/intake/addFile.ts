@@ -17,10 +17,13 @@ import { readDocument } from "@/src/services/intake/readDocument";
 import { announceChange } from "@/src/services/library/changes";
 import { saveUnreadyItem } from "@/src/storage/items";
 
+const SCAN_MESSAGE = "This PDF has no selectable text.";
+
 /** Null if the listener cancels. A scan becomes a failed item; other bad files only throw. */
 export async function pickAndAddFile(options: PdfOptions = {}): Promise<Item | null> {
   const { assets } = await getDocumentAsync({
     type: ["text/plain", "application/pdf"],
+    // A second copy would be one more to erase, and Android would make it on its main thread.
     copyToCacheDirectory: false,
     base64: false,
   });
@@ -40,8 +43,7 @@ export async function pickAndAddFile(options: PdfOptions = {}): Promise<Item | n
     return await addDocument({ ...source, title: title ?? source.title }, paragraphs);
   } catch (error) {
     if (options.signal?.aborted) return null;
-    if (!(error instanceof UserError && error.message === "This PDF has no selectable text."))
-      throw error;
+    if (!(error instanceof UserError && error.message === SCAN_MESSAGE)) throw error;
     const item = await saveUnreadyItem(source, "failed", error.message);
     await announceChange(item.id);
     return item;

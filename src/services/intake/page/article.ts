@@ -6,13 +6,13 @@ import { MAX_RAW_CHARS, tooLongError } from "@/src/text/limits";
 
 /** A page of more blocks is a book or a vast table, which Readability would take minutes over. */
 const MAX_SCORED_RUNS = 10_000;
-const LEAST_SHARE_OF_MARKED = 0.7;
+const LEAST_SHARE_OF_ARTICLE = 0.7;
 
 /** The lines of the part of a page that Readability takes for its article. */
 export function articleOf(page: Block): ArticleLine[] {
   if (page.proseChars > MAX_RAW_CHARS) throw tooLongError();
-  const marked = markedArticleIn(page, page.proseChars / 2);
-  const skeleton = new Skeleton(marked ?? page);
+  const scope = markedContentIn(page, page.proseChars / 2) ?? page;
+  const skeleton = new Skeleton(scope);
   if (skeleton.runs.length > MAX_SCORED_RUNS) return skeleton.runs.flat();
   const content = new Readability(skeleton.document, {
     serializer: (node) => node as Element,
@@ -24,18 +24,20 @@ export function articleOf(page: Block): ArticleLine[] {
   }).parse()?.content;
   const lines = content ? skeleton.linesIn(content) : [];
   // Of an article that is laid out in several columns or chunks, Readability may take just one.
-  const isPartial = marked !== null && charsOf(lines) < marked.clearChars * LEAST_SHARE_OF_MARKED;
+  const isPartial =
+    isMarked(scope, "article") && charsOf(lines) < scope.clearChars * LEAST_SHARE_OF_ARTICLE;
   return isPartial ? skeleton.runs.flat() : lines;
 }
 
-/** The innermost block that the page marks as its article, if it holds more prose than `least`. */
-function markedArticleIn(block: Block, least: number): Block | null {
+/** The innermost block that the page marks as its content, if it holds more prose than `least`. */
+function markedContentIn(block: Block, least: number): Block | null {
   const inner = block.children.find(
     (child): child is Block => !Array.isArray(child) && child.proseChars > least,
   );
-  const { name, attributes } = block.tag;
-  const isMarked = [name, attributes.role, attributes.id].some(
-    (mark) => mark === "article" || mark === "main",
-  );
-  return (inner && markedArticleIn(inner, least)) ?? (isMarked ? block : null);
+  const own = isMarked(block, "article") || isMarked(block, "main") ? block : null;
+  return (inner && markedContentIn(inner, least)) ?? own;
+}
+
+function isMarked({ tag: { name, attributes } }: Block, mark: "article" | "main"): boolean {
+  return name === mark || attributes.role === mark || attributes.id === mark;
 }

@@ -1,0 +1,192 @@
+import { deleteItem } from "@/src/services/library/deletion";
+import { listBacklog } from "@/src/storage/backlog";
+import { getItem } from "@/src/storage/items";
+import { killApp, resetDatabase } from "@/test-support/database";
+import { connectTo, requests, resetNetwork, sites } from "@/test-support/network";
+import { articlePage, CLOSING, JAPANESE, OPENING, SHIFT_JIS } from "@/test-support/pages";
+import { scannedPdf, textPdf } from "@/test-support/pdfs";
+import { storedText } from "@/test-support/storedText";
+
+import { addLink, retryItem, savePendingLink } from "./addLink";
+import { retryPendingLinks, watchPendingLinks } from "./pendingLinks";
+
+jest.mock("@/node_modules/expo-network/build/ExpoNetwork", () => ({
+  __esModule: true,
+  default: jest.requireActual("@/test-support/network").networkModule,
+}));
+
+const LINK = "https://example.com/notes";
+const PAGE = { body: articlePage() };
+const typed = (type, body) => ({ headers: { "Content-Type": type }, body });
+const items = async () => (await listBacklog("all", 10)).map(({ item }) => item);
+
+async function until(holds) {
+  while (!(await holds())) await new Promise(setImmediate);
+}
+
+/** The site answers only when the result is called. */
+function slowSite() {
+  let answer;
+  sites.set(LINK, new Promise((resolve) => (answer = resolve)));
+  return answer;
+}
+
+beforeEach(async () => {
+  resetNetwork();
+  await resetDatabase();
+});
+afterEach(() => jest.useRealTimers());
+
+test("a page is fetched once, as https, with no cookies and for no cache", async () => {
+  sites.set(LINK, { body: articlePage('<img src="/a.png"><script src="/a.js"></script>') });
+  const item = await addLink("http://example.com/notes");
+  expect(item).toMatchObject({
+    status: "ready",
+    title: "Harbour notes",
+    sourceUrl: LINK,
+    errorMessage: null,
+  });
+  expect(await storedText(item.id)).toEqual([OPENING, CLOSING]);
+  expect(requests).toMatchObject([
+    { url: LINK, method: "GET", credentials: "omit", redirect: "follow" },
+  ]);
+  expect(requests[0].headers).toContainEqual(["Cache-Control", "no-store"]);
+});
+
+test.each([
+  ["pdf", "application/pdf", textPdf([["Tides vary."]]), "Tides vary."],
+  ["pdf", "application/octet-stream", textPdf([["Tides vary."]]), "Tides vary."],
+  ["pdf", "text/html", textPdf([["Tides vary."]]), "Tides vary."],
+  ["txt", 'text/plain; charset="Shift_JIS"', SHIFT_JIS, JAPANESE],
+  ["txt", "text/plain", SHIFT_JIS, JAPANESE],
+])("a %s file sent as %s is imported as one", async (sourceType, type, body, text) => {
+  sites.set(`${LINK}.${sourceType}`, typed(type, body));
+  const item = await addLink(`${LINK}.${sourceType}`);
+  expect(item).toMatchObject({ sourceType, title: "notes", fileName: `notes.${sourceType}` });
+  expect((await storedText(item.id)).join("")).toBe(text);
+});
+
+test.each([
+  ["404", { status: 404, ...PAGE }, /not found \(error 404\)/],
+  ["403", { status: 403, ...PAGE }, /refused .*403/],
+  ["503", { status: 503, ...PAGE }, /problem .*503/],
+  ["a page without text", { body: "<div id=app></div>" }, /no text/],
+  ["a picture", typed("image/svg+xml", "<svg/>"), /not a page/],
+  ["a scan", typed("application/pdf", scannedPdf()), /no selectable text/],
+  ["too much text", typed("text/plain", "word ".repeat(100_001)), /500,000/],
+  [
+    "a declared size over the limit",
+    { headers: { "Content-Length": "11000000" }, ending: "stall" },
+    /10 MB/,
+  ],
+  ["an endless body", { body: "x".repeat(2 ** 20), ending: "repeat" }, /10 MB/],
+])("%s fails with the reason, and a retry can mend it", async (_, answer, reason) => {
+  sites.set(LINK, answer);
+  const item = await addLink(LINK);
+  expect(item).toMatchObject({ status: "failed", errorMessage: expect.stringMatching(reason) });
+  expect(requests[0].cancelled || answer.ending === undefined).toBe(true);
+
+  await retryPendingLinks();
+  expect(requests).toHaveLength(1);
+  sites.set(LINK, PAGE);
+  await retryItem(item.id);
+  expect(await items()).toMatchObject([{ id: item.id, status: "ready", errorMessage: null }]);
+});
+
+test.each([
+  ["is refused", undefined],
+  ["breaks half way", { ...PAGE, ending: "break" }],
+])("a connection that %s leaves the link pending, with the reason", async (_, answer) => {
+  sites.set(LINK, answer);
+  expect(await addLink(LINK)).toMatchObject({
+    status: "pending",
+    title: "example.com/notes",
+    errorMessage: expect.stringMatching(/could not be reached/),
+  });
+});
+
+test.each([
+  ["the answer", new Promise(() => {})],
+  ["the rest of the body", { ...PAGE, ending: "stall" }],
+])("waiting for %s ends after 20 seconds", async (_, answer) => {
+  jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick", "queueMicrotask"] });
+  sites.set(LINK, answer);
+  const adding = addLink(LINK);
+  await until(() => requests.length === 1);
+  await jest.advanceTimersByTimeAsync(19_999);
+  expect(requests[0].cancelled).toBe(false);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(await adding).toMatchObject({
+    status: "pending",
+    errorMessage: expect.stringMatching(/20 seconds/),
+  });
+  expect(requests[0].cancelled).toBe(true);
+});
+
+test("Acceptance 11: Offline save", async () => {
+  sites.set(LINK, PAGE);
+  connectTo("NONE");
+  const item = await addLink(LINK);
+  expect(item).toMatchObject({ status: "pending", errorMessage: expect.stringMatching(/offline/) });
+
+  await killApp();
+  connectTo("WIFI");
+  watchPendingLinks();
+  await until(async () => (await getItem(item.id)).status === "ready");
+  expect(await storedText(item.id)).toEqual([OPENING, CLOSING]);
+});
+
+test("a new connection retries a pending link, and a repeat of the same one does not", async () => {
+  const { id } = await savePendingLink(LINK, "link");
+  const tried = (times) =>
+    until(
+      async () => requests.length === times && /reached/.test((await getItem(id)).errorMessage),
+    );
+  watchPendingLinks();
+  await tried(1);
+  connectTo("CELLULAR");
+  await tried(2);
+  connectTo("CELLULAR");
+  connectTo("NONE");
+  await new Promise((resolve) => setTimeout(resolve, 50));
+  expect(requests).toHaveLength(2);
+
+  sites.set(LINK, PAGE);
+  connectTo("CELLULAR");
+  await until(async () => (await getItem(id)).status === "ready");
+  expect(requests).toHaveLength(3);
+});
+
+test("the link is stored before the site answers, and retries join the request under way", async () => {
+  const answer = slowSite();
+  const adding = addLink(LINK, "link");
+  await until(() => requests.length === 1);
+  expect(await items()).toMatchObject([{ status: "pending", sourceUrl: LINK }]);
+  const retries = [retryItem("link"), retryPendingLinks(), retryPendingLinks()];
+  await items();
+  answer(PAGE);
+  await Promise.all([adding, ...retries]);
+  expect(await items()).toMatchObject([{ status: "ready" }]);
+  expect(requests).toHaveLength(1);
+});
+
+test("one page is saved once, however it is spelled and however fast", async () => {
+  sites.set(LINK, PAGE);
+  const outcomes = await Promise.allSettled(
+    [LINK, LINK, "example.com/notes?utm_source=feed#top"].map((link) => addLink(link)),
+  );
+  const refusal = { reason: { message: "This link is already saved." } };
+  expect(outcomes).toMatchObject([{ status: "fulfilled" }, refusal, refusal]);
+  expect(await items()).toHaveLength(1);
+});
+
+test("a link deleted while it is fetched stays deleted, and can be saved again", async () => {
+  const answer = slowSite();
+  const adding = addLink(LINK, "link");
+  await until(() => requests.length === 1);
+  await deleteItem("link");
+  answer(PAGE);
+  await adding;
+  expect(await items()).toEqual([]);
+  expect(await addLink(LINK)).toMatchObject({ status: "ready" });
+});

@@ -1,0 +1,79 @@
+/**
+ * The native halves of Expo's fetch and of expo-network, with scripted sites behind them.
+ * Import it before the code under test; Expo's own JavaScript then runs on top.
+ */
+const { NativeModule, SharedObject, modules } = globalThis.expo;
+
+export interface Answer {
+  status?: number;
+  headers?: Record<string, string>;
+  body?: string | Uint8Array;
+  /** After `body`: the connection stays silent, breaks, or repeats the body without end. */
+  ending?: "stall" | "break" | "repeat";
+}
+
+/** What each address answers. Any other refuses the connection. */
+export const sites = new Map<string, Answer | Promise<Answer>>();
+/** Every request that reached the native side, and whether it was cancelled. */
+export const requests = [];
+
+class NativeResponse extends SharedObject {
+  get status() {
+    return this.answer.status ?? 200;
+  }
+  get _rawHeaders() {
+    return Object.entries({ "Content-Type": "text/html", ...this.answer.headers });
+  }
+  /** A body that is already whole is returned. Otherwise an empty chunk is the first event. */
+  async startStreaming() {
+    const { body = "", ending } = this.answer;
+    const bytes = new Uint8Array(Buffer.from(body));
+    if (ending === undefined) return bytes;
+    void this.stream(bytes, ending);
+    return null;
+  }
+  async stream(bytes, ending) {
+    this.emit("didReceiveResponseData", new Uint8Array());
+    do {
+      this.emit("didReceiveResponseData", bytes);
+      await new Promise(setImmediate);
+    } while (ending === "repeat" && !this.request.cancelled);
+    if (ending === "break") this.emit("didFailWithError", "The network connection was lost.");
+  }
+}
+
+class NativeRequest extends SharedObject {
+  constructor(response) {
+    super();
+    this.response = response;
+  }
+  async start(url, init) {
+    this.response.request = { url, ...init, cancelled: false };
+    requests.push(this.response.request);
+    this.response.answer = networkModule.state.isConnected ? await sites.get(url) : undefined;
+    if (this.response.answer === undefined) throw new Error("Could not connect to the server.");
+  }
+  cancel() {
+    this.response.request.cancelled = true;
+  }
+}
+
+modules.ExpoFetchModule = { NativeRequest, NativeResponse };
+
+export const networkModule = Object.assign(new NativeModule(), {
+  state: undefined,
+  getNetworkStateAsync: async () => networkModule.state,
+});
+
+export function connectTo(type: "WIFI" | "CELLULAR" | "NONE") {
+  const isConnected = type !== "NONE";
+  networkModule.state = { type, isConnected, isInternetReachable: isConnected };
+  networkModule.emit("onNetworkStateChanged", networkModule.state);
+}
+
+export function resetNetwork() {
+  networkModule.removeAllListeners("onNetworkStateChanged");
+  sites.clear();
+  requests.length = 0;
+  connectTo("WIFI");
+}
