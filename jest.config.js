@@ -28,6 +28,10 @@ function project(platform, testMatch) {
     moduleNameMapper: {
       "/ExponentSpeech$": "<rootDir>/test-support/phone/expoSpeech.ts",
       "/NativeTrackPlayer$": "<rootDir>/test-support/phone/trackPlayer.ts",
+      // Their sources, as on a phone: Babel finds no worklets in the CommonJS builds.
+      "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
+      "^react-native-gesture-handler/(ReanimatedSwipeable)$":
+        "react-native-gesture-handler/src/components/$1",
       "^@/(.*)$": "<rootDir>/$1",
     },
     transform: {
