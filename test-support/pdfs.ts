@@ -7,6 +7,8 @@ export interface PdfText {
   y: number;
   size?: number;
   vertical?: boolean;
+  /** Anticlockwise, in degrees. */
+  angle?: number;
 }
 
 /** Latin text is set in Courier, whose letters are 0.6 of its size wide. Japanese is square. */
@@ -25,11 +27,12 @@ function cidFont(encoding: string, ordering: string) {
 
 const utf16 = (text: string) => Buffer.from(text, "utf16le").swap16().toString("hex");
 
-function draw({ text, x, y, size = 10, vertical = false }: PdfText) {
+function draw({ text, x, y, size = 10, vertical = false, angle = 0 }: PdfText) {
   const isLatin = !vertical && /^[ -ÿ]*$/.test(text);
   const font = isLatin ? "Latin" : vertical ? "Down" : "Across";
   const codes = isLatin ? Buffer.from(text, "latin1").toString("hex") : utf16(text);
-  return `BT /${font} ${size} Tf ${x} ${800 - y} Td <${codes}> Tj ET`;
+  const [cos, sin] = [Math.cos, Math.sin].map((of) => of((angle * Math.PI) / 180).toFixed(3));
+  return `BT /${font} ${size} Tf ${cos} ${sin} ${-Number(sin)} ${cos} ${x} ${800 - y} Tm <${codes}> Tj ET`;
 }
 
 function assemble(contents: string[], trailer = "") {

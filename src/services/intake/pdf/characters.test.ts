@@ -11,6 +11,7 @@ test.each([
 
 test.each([
   ["円 柱 に Linux を", "円柱に Linux を"],
+  ["○○株式会社", "○○株式会社"],
   ["a na¨ıve caf´e", "a naïve café"],
   ["\uf0b7 A lamp\u0000", "• A lamp"],
   ["か\u3099っこう", "がっこう"],

@@ -9,8 +9,8 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 
 /** TeX draws an accent, and then the letter under it. */
 const LOOSE_ACCENT = /([´¨¸˜])([aceinouyıACEINOU])/g;
-/** Word's bullets come from symbol fonts, as private characters. */
-const OTHER_BULLET = /^[\ue000-\uf8ff\u0080-\u009f◆◇○□▶►▸➢➤✓✔❖∙·]\s*/;
+/** Word takes bullets from symbol fonts, as private characters. In ○○ the circles hide a name. */
+const OTHER_BULLET = /^[\ue000-\uf8ff\u0080-\u009f◆◇○□▶►▸➢➤✓✔❖∙·](?![○□])\s*/;
 const UNREADABLE = /[\p{Cc}\p{Co}\p{Cn}\p{Cs}\ufffd]/gu;
 /** The dots that lead to a page number in a table of contents. */
 const LEADER = /(?:[.·] ?){5,}/g;

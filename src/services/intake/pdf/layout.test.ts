@@ -188,3 +188,20 @@ test("text that is drawn twice for boldness is read once", async () => {
 test("a symbol font's bullet is a bullet", async () => {
   expect(await read([...column(["§"]), ...column(["A lamp"], { x: 70 })])).toEqual(["• A lamp"]);
 });
+
+test.each([
+  [90, (row) => ({ x: 100 + 13 * row, y: 700 })],
+  [180, (row) => ({ x: 500, y: 700 - 13 * row })],
+  [270, (row) => ({ x: 500 - 13 * row, y: 100 })],
+])("a page that is turned by %d degrees is read", async (angle, placeOf) => {
+  const lines = [...OPENING, ...CLOSING].map((text, row) => ({ text, angle, ...placeOf(row) }));
+  expect(await read(lines)).toEqual([WHOLE]);
+});
+
+test("a watermark and a stamp down the margin are left out", async () => {
+  const marks = [
+    { text: "DRAFT", x: 200, y: 400, size: 60, angle: 45 },
+    { text: "Filed 3 March", x: 20, y: 400, angle: 90 },
+  ];
+  expect(await read([...column(OPENING), ...marks], column(CLOSING))).toEqual([WHOLE]);
+});
