@@ -18,6 +18,7 @@ interface Site {
 const READABLE_FROM_ANYWHERE = { "Access-Control-Allow-Origin": "*" };
 
 const test = base.extend<{ site: Site }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   site: async ({}, run) => {
     const pages: Site["pages"] = new Map();
     const requests: IncomingMessage[] = [];

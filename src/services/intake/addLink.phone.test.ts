@@ -143,6 +143,7 @@ test("a new connection retries a pending link, and a repeat of the same one does
       async () => requests.length === times && /reached/.test((await getItem(id)).errorMessage),
     );
   watchPendingLinks();
+  connectTo("WIFI");
   await tried(1);
   connectTo("CELLULAR");
   await tried(2);

@@ -11,11 +11,13 @@ export async function isOnline(): Promise<boolean> {
 
 /** Calls `listener` when the device comes online or moves to another connection. */
 export function onConnection(listener: () => void): void {
-  let last: NetworkState["type"] | null = null;
-  // Android repeats the state whenever the signal's strength changes.
+  // iOS opens with the present state, and Android repeats it whenever the signal's strength changes.
+  let last = getNetworkStateAsync().then(routeOf);
   addNetworkStateListener((state) => {
     const route = routeOf(state);
-    if (route !== null && route !== last) listener();
-    last = route;
+    last = last.then((before) => {
+      if (route !== null && route !== before) listener();
+      return route;
+    });
   });
 }

@@ -7,6 +7,14 @@ import { MAX_RAW_CHARS, tooLongError } from "@/src/text/limits";
 /** A page of more blocks is a book or a vast table, which Readability would take minutes over. */
 const MAX_SCORED_RUNS = 10_000;
 const LEAST_SHARE_OF_ARTICLE = 0.7;
+const READABILITY_OPTIONS = {
+  serializer: (node: Node) => node as Element,
+  keepClasses: true,
+  // Under this length it tries again less strictly. Its own 500 is a whole Japanese news item.
+  charThreshold: 140,
+  // Lines of links are dropped one by one later, not with the prose around them.
+  linkDensityModifier: 0.3,
+};
 
 /** The lines of the part of a page that Readability takes for its article. */
 export function articleOf(page: Block): ArticleLine[] {
@@ -14,14 +22,7 @@ export function articleOf(page: Block): ArticleLine[] {
   const scope = markedContentIn(page, page.proseChars / 2) ?? page;
   const skeleton = new Skeleton(scope);
   if (skeleton.runs.length > MAX_SCORED_RUNS) return skeleton.runs.flat();
-  const content = new Readability(skeleton.document, {
-    serializer: (node) => node as Element,
-    keepClasses: true,
-    // Under this length it tries again less strictly. Its own 500 is a whole Japanese news item.
-    charThreshold: 140,
-    // Lines of links are dropped one by one later, not with the prose around them.
-    linkDensityModifier: 0.3,
-  }).parse()?.content;
+  const content = new Readability(skeleton.document, READABILITY_OPTIONS).parse()?.content;
   const lines = content ? skeleton.linesIn(content) : [];
   // Of an article that is laid out in several columns or chunks, Readability may take just one.
   const isPartial =

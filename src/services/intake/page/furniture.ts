@@ -1,8 +1,8 @@
 import type { Tag } from "@/src/services/intake/page/tag";
 
 const UNREAD_TAGS = new Set(
-  `annotation audio button canvas datalist dialog iframe input link meta noembed noframes noscript object rp
-  script select source style svg template textarea title video`.split(/\s+/),
+  `annotation audio button canvas datalist dialog iframe input link meta noembed noframes noscript
+  object rp script select source style svg template textarea title video`.split(/\s+/),
 );
 const FURNITURE_TAGS = new Set(["aside", "figcaption", "footer", "nav"]);
 const FURNITURE_ROLES = /^(?:navigation|complementary|contentinfo|banner|menu|search|dialog|alert)/;

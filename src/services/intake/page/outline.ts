@@ -2,13 +2,14 @@ import { annotationOf } from "@/src/services/intake/page/annotations";
 import { isOrnament, looksLikeFurniture } from "@/src/services/intake/page/furniture";
 import { type Line, LineWriter, type Setting } from "@/src/services/intake/page/lineWriter";
 import { type Tag, textOf } from "@/src/services/intake/page/tag";
+import type { Paragraph } from "@/src/text/paragraph";
 import { paragraphsOf } from "@/src/text/plainText";
 
 /** A block tag with only its text left: inner blocks, and the runs of lines between them. */
 export interface Block {
   tag: Tag;
   children: (Block | Line[])[];
-  /** Characters outside links, in lines long enough to be prose. */
+  /** Characters outside links, in runs long enough to be prose. */
   proseChars: number;
   /** The part of that prose which is in no suspect block. */
   clearChars: number;
@@ -34,11 +35,7 @@ export function outlineOf(tag: Tag, isLink = false): Block {
     hasImage: false,
   };
   if (tag.name === "pre") {
-    const paragraphs = paragraphsOf(textOf(tag));
-    addLines(
-      block,
-      Array.from(paragraphs, (paragraph) => ({ paragraph, linkChars: 0, furnitureChars: 0 })),
-    );
+    addLines(block, Array.from(paragraphsOf(textOf(tag)), plainLine));
   } else {
     const writer = new LineWriter();
     addChildren(block, writer, tag, { isLink: isLink || isLinkTag(tag), isFurniture: false });
@@ -84,12 +81,17 @@ function addInline(block: Block, writer: LineWriter, tag: Tag, outer: Setting): 
 
 function addLines(block: Block, lines: Line[]): void {
   if (lines.length > 0) block.children.push(lines);
-  for (const { paragraph, linkChars } of lines) {
-    const ownChars = paragraph.text.length - linkChars;
-    if (ownChars < MIN_PROSE_CHARS) continue;
-    block.proseChars += ownChars;
-    block.clearChars += ownChars;
-  }
+  const ownChars = lines.reduce(
+    (sum, line) => sum + line.paragraph.text.length - line.linkChars,
+    0,
+  );
+  if (ownChars < MIN_PROSE_CHARS) return;
+  block.proseChars += ownChars;
+  block.clearChars += ownChars;
+}
+
+function plainLine(paragraph: Paragraph): Line {
+  return { paragraph, linkChars: 0, furnitureChars: 0 };
 }
 
 /** Spans, links and custom elements count too when they wrap blocks. */

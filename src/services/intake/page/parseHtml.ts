@@ -43,9 +43,8 @@ export function parseHtml(html: string): ParsedPage {
   const headlines: Tag[] = [];
   const handler: Partial<Handler> = {
     onopentag(name, attributes) {
-      if (open.length > MAX_DEPTH)
-        throw new UserError("This page is nested too deeply to be read.");
-      if (++tagCount > MAX_TAGS) throw new UserError("This page is too large to be read.");
+      if (open.length > MAX_DEPTH) throw new UserError("This page is nested too deeply to read.");
+      if (++tagCount > MAX_TAGS) throw new UserError("This page is too large to read.");
       const tag: Tag = { name, attributes, children: [] };
       const parent = open.at(-1);
       if (name === "meta" && attributes.property === "og:title") sharedTitle ||= attributes.content;
