@@ -73,10 +73,10 @@ function addInline(block: Block, writer: LineWriter, tag: Tag, outer: Setting): 
     for (const { shown, spoken } of annotated) writer.write(shown, outer, spoken);
     return;
   }
-  addChildren(block, writer, tag, {
-    isLink: outer.isLink || isLinkTag(tag),
-    isFurniture: outer.isFurniture || looksLikeFurniture(tag),
-  });
+  const isLink = outer.isLink || isLinkTag(tag);
+  // Most inline tags are in links, whose lines have a rule of their own.
+  const isFurniture = outer.isFurniture || (!isLink && looksLikeFurniture(tag));
+  addChildren(block, writer, tag, { isLink, isFurniture });
 }
 
 function addLines(block: Block, lines: Line[]): void {

@@ -71,7 +71,8 @@ export class Skeleton {
           position,
         );
     }
-    if (!isFlat) element.setAttribute("class", namesOf(tag));
+    const names = isFlat ? "" : namesOf(tag);
+    if (names !== "") element.setAttribute("class", names);
   }
 
   private addRun(element: Element, lines: Line[], position: Position): void {
