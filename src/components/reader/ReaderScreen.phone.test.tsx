@@ -1,0 +1,149 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import * as Haptics from "expo-haptics";
+import { AccessibilityInfo, Platform } from "react-native";
+
+import { button, currentIndex, openItem, perform, press, showApp } from "@/test-support/screens";
+
+import * as itemText from "@/src/components/reader/ItemText";
+import { addLink } from "@/src/services/intake/addLink";
+import { deleteItem } from "@/src/services/library/deletion";
+import { player } from "@/src/services/player";
+import { getItem, saveUnreadyItem } from "@/src/storage/items";
+import { savePlace } from "@/src/storage/progress";
+import { failStatements } from "@/test-support/database";
+import { addItem, heard, line, lines, placeAt, speaking } from "@/test-support/listening";
+import { connectTo, sites } from "@/test-support/network";
+import { phone } from "@/test-support/phone";
+import { hooks } from "@/test-support/sqlite/nativeModule";
+import { source } from "@/test-support/sqlite/samples";
+
+jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => {}) }));
+
+async function read(content, savedIndex = 0) {
+  await addItem("a", content, "Notes");
+  await savePlace(await placeAt("a", savedIndex));
+  await showApp();
+  await openItem("Notes");
+}
+
+const finishSentence = () => perform(() => phone.engine.finish());
+
+test.each([20, 10_000])("moving on one of %i sentences redraws two rows", async (count) => {
+  const index = count * 0.5;
+  await read(count, index);
+  expect(currentIndex()).toBe(index);
+  expect(screen.getAllByTestId(/^sentence-/).length).toBeLessThan(20);
+  expect(heard()).toEqual([]);
+  await press("Play");
+
+  const drawn = jest.spyOn(itemText, "ItemText");
+  await finishSentence();
+  const texts = drawn.mock.calls.map(([{ children }]) => children);
+  drawn.mockRestore();
+  expect(texts.filter((text) => text !== "Notes").sort()).toEqual(lines("a", index, index + 1));
+});
+
+test("a tap speaks its sentence while the database does not answer", async () => {
+  await read(20);
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  hooks.beforeStatement = () => answered;
+  Haptics.selectionAsync.mockClear();
+  await perform(() => fireEvent.press(screen.getByTestId("sentence-3")));
+  const spoken = speaking();
+  await perform(answer);
+  expect(spoken).toBe(line("a", 3));
+  expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
+});
+
+test("a drag of the page stops the following, and a skip resumes it", async () => {
+  await read(200);
+  const row = screen.getByTestId("sentence-1");
+  const scroll = {
+    contentOffset: { x: 0, y: 300 },
+    contentSize: { width: 400, height: 5000 },
+    layoutMeasurement: { width: 400, height: 600 },
+  };
+  fireEvent(row, "scrollBeginDrag");
+  await perform(() => fireEvent.scroll(row, { nativeEvent: scroll }));
+  expect(button("Current sentence")).toBeOnTheScreen();
+  await press("Forward 15 seconds");
+  expect(button("Current sentence")).toBeNull();
+});
+
+test("under a screen reader, speech changes no state or value and leaves the page still", async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true).mockResolvedValueOnce(true);
+  await read(200);
+  const told = () => screen.getByRole("slider").props["aria-valuetext"];
+  await press("Play");
+  await finishSentence();
+  expect(told()).toBe("0:00 of 6:40");
+  expect(screen.getByTestId("sentence-1-current")).not.toBeSelected();
+  expect(button("Current sentence")).toBeOnTheScreen();
+
+  await press("Pause");
+  expect(screen.getByTestId("sentence-1-current")).toBeSelected();
+
+  await press("Play");
+  const increment = { nativeEvent: { actionName: "increment" } };
+  await perform(() => fireEvent(screen.getByRole("slider"), "accessibilityAction", increment));
+  expect(told()).toBe("0:22 of 6:40");
+});
+
+test("Japanese is set in a Japanese face", async () => {
+  await read("今日は晴れです。\n\nThe weather is fine today.");
+  const fontFamily = Platform.select({ ios: "Hiragino Sans", android: "NotoSansJP_400Regular" });
+  expect(screen.getByText("今日は晴れです。")).toHaveStyle({ fontFamily });
+  expect(screen.getByText("The weather is fine today.")).not.toHaveStyle({ fontFamily });
+});
+
+test("text that cannot be read can be tried again", async () => {
+  await read(2000);
+  const far = await placeAt("a", 1000);
+  const mend = failStatements(/FROM sentences?\b/i);
+  await perform(() => player.playFrom(far));
+  expect(screen.getByText("This text could not be read")).toBeOnTheScreen();
+
+  mend();
+  await press("Retry");
+  expect(currentIndex()).toBe(1000);
+});
+
+test("an item that is deleted while it shows takes its text away", async () => {
+  await read(20);
+  await press("Play");
+  await perform(() => deleteItem("a"));
+  expect(screen.getByText("This item was deleted")).toBeOnTheScreen();
+  expect(screen.queryByTestId(/^sentence-/)).toBeNull();
+
+  await press("Undo");
+  expect(currentIndex()).toBe(0);
+});
+
+test("a pending link says why it waits, and a retry opens its text", async () => {
+  const url = "https://example.com/tides";
+  connectTo("NONE");
+  const { title } = await addLink(url);
+  await showApp();
+  await openItem(title);
+  expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
+
+  connectTo("WIFI");
+  const body = "The tide comes in. The tide goes out.";
+  sites.set(url, { headers: { "Content-Type": "text/plain" }, body });
+  await press("Retry");
+  expect(screen.getByTestId("sentence-0-current")).toHaveTextContent("The tide comes in.");
+});
+
+test("a failed file says why, and can be deleted", async () => {
+  const scan = source("a", { title: "Scan", sourceType: "pdf", fileName: "scan.pdf" });
+  await saveUnreadyItem(scan, "failed", "This PDF has no selectable text.");
+  await showApp();
+  await openItem("Scan");
+  expect(screen.getByText(/no selectable text.*paste the text/s)).toBeOnTheScreen();
+  expect(button("Retry")).toBeNull();
+
+  await press("Delete");
+  expect(await getItem("a")).toBeNull();
+  expect(button("Undo")).toBeOnTheScreen();
+});
