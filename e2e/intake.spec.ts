@@ -6,6 +6,7 @@ import type { Page } from "@playwright/test";
 
 import { articlePage, OPENING, SHIFT_JIS } from "../test-support/pages";
 import { passwordPdf, scannedPdf, textPdf } from "../test-support/pdfs";
+import { importFile, saveLink } from "./support/adding";
 import { button, expect, openApp, openItem, row, rows, test as base } from "./support/app";
 
 interface Site {
@@ -41,21 +42,6 @@ const test = base.extend<{ site: Site }>({
     server.close();
   },
 });
-
-async function saveLink(page: Page, address: string) {
-  await button(page, "Add").click();
-  await button(page, "Enter URL").click();
-  await page.getByTestId("url-input").fill(address);
-  await button(page, "Save").click();
-}
-
-async function importFile(page: Page, name: string, buffer: Buffer) {
-  await button(page, "Add").click();
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, "Import file").click();
-  const mimeType = name.endsWith(".pdf") ? "application/pdf" : "text/plain";
-  await (await chooser).setFiles({ name, mimeType, buffer });
-}
 
 async function expectFirstSentence(page: Page, title: string, text: string) {
   await openItem(page, title);

@@ -2,9 +2,9 @@ import { randomUUID } from "expo-crypto";
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
 
 import type { Item } from "@/src/data/model";
-import { UserError } from "@/src/data/userError";
 import { addDocument } from "@/src/services/intake/addDocument";
 import type { PdfOptions } from "@/src/services/intake/pdf/readPdf";
+import { ScanError } from "@/src/services/intake/pdf/scanError";
 import { pickedFile } from "@/src/services/intake/pickedFile";
 import {
   kindOfFile,
@@ -16,8 +16,6 @@ import {
 import { readDocument } from "@/src/services/intake/readDocument";
 import { announceChange } from "@/src/services/library/changes";
 import { saveUnreadyItem } from "@/src/storage/items";
-
-const SCAN_MESSAGE = "This PDF has no selectable text.";
 
 /** Null if the listener cancels. A scan becomes a failed item; other bad files only throw. */
 export async function pickAndAddFile(options: PdfOptions = {}): Promise<Item | null> {
@@ -43,7 +41,7 @@ export async function pickAndAddFile(options: PdfOptions = {}): Promise<Item | n
     return await addDocument({ ...source, title: title ?? source.title }, paragraphs);
   } catch (error) {
     if (options.signal?.aborted) return null;
-    if (!(error instanceof UserError && error.message === SCAN_MESSAGE)) throw error;
+    if (!(error instanceof ScanError)) throw error;
     const item = await saveUnreadyItem(source, "failed", error.message);
     await announceChange(item.id);
     return item;

@@ -13,6 +13,7 @@ import { openDocument } from "./openDocument";
 import { linesOf } from "./pageLines";
 import { paragraphsOfLines } from "./paragraphs";
 import { runsOf, type TextItem } from "./runs";
+import { ScanError } from "./scanError";
 
 export interface PdfOptions {
   /** An abort rejects at the next pause, which is a few milliseconds away. */
@@ -109,9 +110,7 @@ async function readText(pdf: PDFDocumentProxy, options: PdfOptions): Promise<Pdf
   }
 
   const lines = withoutMargins(pages);
-  if (!lines.some(({ text }) => isSpeakable(text))) {
-    throw new UserError("This PDF has no selectable text.");
-  }
+  if (!lines.some(({ text }) => isSpeakable(text))) throw new ScanError();
   await pause();
   return {
     title: await titleOf(pdf, pages.slice(0, 2).flat()),
