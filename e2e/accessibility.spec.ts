@@ -77,3 +77,15 @@ for (const colorScheme of ["light", "dark"] as const) {
     });
   });
 }
+
+test("a keyboard works a row's menu and a switch", async ({ page }) => {
+  await openWithItems(page, ["Alpha"]);
+  await button(page, "More actions").press("Enter");
+  await expect(button(page, "Close")).toBeFocused();
+  await page.keyboard.press("Escape");
+  await expect(button(page, "More actions")).toBeFocused();
+
+  await tab(page, "Settings").press("Enter");
+  await page.getByRole("switch", { name: "Auto-continue" }).press("Space");
+  await expect(page.getByRole("switch", { name: "Auto-continue" })).not.toBeChecked();
+});

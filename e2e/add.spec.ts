@@ -1,3 +1,5 @@
+import { textPdf } from "@/test-support/pdfs";
+
 import {
   button,
   expect,
@@ -87,6 +89,23 @@ test("a bad address is refused beside its field", async ({ page }) => {
   await page.getByTestId("url-input").press("Enter");
   await expect(page.getByRole("alert")).toBeVisible();
   await expect(page.getByTestId("url-input")).toHaveValue("not an address");
+});
+
+test("an import shows its progress, and a cancel leaves nothing behind", async ({ page }) => {
+  const buffer = Buffer.from(textPdf(Array.from({ length: 1000 }, () => ["The tide turns."])));
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, "Import file").click();
+  // Pressed from inside the page, at the first sign of progress, so that it is never too late.
+  await button(page, "Cancel").evaluate((cancel: HTMLElement) => {
+    new MutationObserver(() => {
+      if (/Reading page \d+ of 1000/.test(document.body.innerText)) cancel.click();
+    }).observe(document.body, { subtree: true, childList: true, characterData: true });
+  });
+  await (await chooser).setFiles({ name: "tides.pdf", mimeType: "application/pdf", buffer });
+
+  await expect(page.getByRole("progressbar")).toBeHidden();
+  await button(page, "Go back").click();
+  await expect(page.getByText("Nothing saved yet")).toBeVisible();
 });
 
 test("a double tap saves once", async ({ page }) => {

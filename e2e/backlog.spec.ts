@@ -12,6 +12,7 @@ import {
   tab,
   test,
 } from "./support/app";
+import { openWithManyItems } from "./support/seed";
 
 test("the filters divide the items, and say when they are empty", async ({ page }) => {
   await openWithItems(page, ["Alpha", "Beta"]);
@@ -126,17 +127,12 @@ test("Undo is for the latest delete, and leaves Add free", async ({ page }) => {
 });
 
 test("a long backlog is read page by page, to its end", async ({ page }) => {
-  test.slow();
-  await openWithItems(
-    page,
-    Array.from({ length: 35 }, (_, index) => `Item ${index + 1}`),
-  );
-  await openApp(page);
+  await openWithManyItems(page, 100);
   await rows(page).first().hover();
-  await expect(row(page, "Item 35")).toHaveCount(0);
+  await expect(row(page, "Item 100")).toHaveCount(0);
   await expect(async () => {
     await page.mouse.wheel(0, 1000);
-    await expect(row(page, "Item 35")).toBeInViewport({ timeout: 500 });
+    await expect(row(page, "Item 100")).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
 

@@ -69,6 +69,35 @@ for (const [name, pointerOf] of Object.entries({ mouse, finger })) {
   });
 }
 
+test("a dropped row is never drawn back in its old place", async ({ page }) => {
+  await openWithItems(page, ["Alpha", "Beta", "Gamma"]);
+  const tops = await row(page, "Alpha").evaluateHandle((alpha) => {
+    const seen: number[] = [];
+    const watch = () => {
+      seen.push(alpha.getBoundingClientRect().top);
+      requestAnimationFrame(watch);
+    };
+    addEventListener("pointerup", watch, { once: true });
+    return seen;
+  });
+  const middle = (await row(page, "Beta").boundingBox())!.y;
+  await dragRow(mouse(page), row(page, "Alpha"), row(page, "Gamma"));
+  await expect(page.getByTestId("continue-card")).toContainText("Beta");
+  const seen = await tops.jsonValue();
+  expect(seen.length).toBeGreaterThan(1);
+  expect(Math.min(...seen)).toBeGreaterThan(middle);
+  expect(Math.max(...seen) - Math.min(...seen)).toBeLessThan(20);
+});
+
+test("with reduced motion, rows are still dragged and swiped", async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await openWithItems(page, ["Alpha", "Beta", "Gamma"]);
+  await dragRow(mouse(page), row(page, "Alpha"), row(page, "Beta"));
+  await expectOrder(page, ["Beta", "Alpha", "Gamma"]);
+  await swipe(mouse(page), row(page, "Beta"), LEFT);
+  await expectOrder(page, ["Alpha", "Gamma"]);
+});
+
 test.describe("on a short touch screen", () => {
   test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
 
