@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { button, expect, openApp, openItem, test } from "./support/app";
+import { button, expect, openApp, openItem, pasteItem, test } from "./support/app";
 import {
   current,
   currentIndex,
@@ -102,6 +102,25 @@ for (const [means, scroll] of Object.entries(BY_HAND)) {
     await expect(returnButton(page)).toBeHidden();
   });
 }
+
+test("the next item is followed from its title, wherever the last was left", async ({
+  page,
+  speech,
+}) => {
+  await openApp(page);
+  await pasteItem(page, numberedText(60), "Lines");
+  await pasteItem(page, "The moon is full.", "Moons");
+  await openItem(page, "Lines");
+  await button(page, "Play").click();
+  await BY_HAND.wheel(page);
+  await expect(returnButton(page)).toBeVisible();
+
+  await button(page, "Next item").click();
+  await speech.expectSpeaking("Moons");
+  await expect(scroller(page).getByRole("heading", { name: "Moons" })).toBeInViewport();
+  await expect(page.getByRole("heading")).toHaveCount(1);
+  await expect(returnButton(page)).toBeHidden();
+});
 
 test("a tap, a skip and a scrub each resume the following", async ({ page }) => {
   await readText(page, numberedText(300));
@@ -205,6 +224,20 @@ test("with reduced motion the page moves in one step", async ({ page, speech }) 
   await expectCurrent(page, 7);
   await restingScrollTop(page);
   expect(await tops()).toHaveLength(1);
+});
+
+test("a jump among very tall sentences lands on the right one", async ({ page }) => {
+  await readText(page, numberedText(200, [`${"goes on and ".repeat(22)}ends.`]));
+  await page.setViewportSize({ width: 195, height: 480 });
+  for (const share of [0.5, 0.2, 0.8]) {
+    await scrubTo(page, share);
+    await expect.poll(() => currentIndex(page)).toBeCloseTo(200 * share, -1);
+    await restingScrollTop(page);
+    await expect(current(page)).toBeInViewport({ ratio: 0.1 });
+    expect(
+      await current(page).evaluate((row) => row.checkVisibility({ opacityProperty: true })),
+    ).toBe(true);
+  }
 });
 
 test("a sentence taller than the page passes through it as it is spoken", async ({ page }) => {

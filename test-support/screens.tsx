@@ -1,5 +1,5 @@
 /** Shows the whole app on the test phone. Import it before any of the app, so that its fakes hold. */
-import "@/test-support/network";
+import { resetNetwork } from "@/test-support/network";
 import "react-native-gesture-handler/jestSetup";
 
 import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
@@ -9,7 +9,6 @@ import { App } from "@/app/App";
 import { queryClient } from "@/src/data/queryClient";
 import { resetDatabase } from "@/test-support/database";
 import { forgetPlayback } from "@/test-support/listening";
-import { resetNetwork } from "@/test-support/network";
 import { phone } from "@/test-support/phone";
 
 // Jest lays nothing out, so FlashList is told of a page that holds six rows.

@@ -49,7 +49,7 @@ export const fontSize = {
   title: 18,
   reading: 19,
   headline: 24,
-  display: 48,
+  display: 40,
 } as const;
 
 export const textStyles = StyleSheet.create({

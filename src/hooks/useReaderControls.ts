@@ -11,7 +11,7 @@ import { nextUnreadId } from "@/src/storage/backlog";
 export interface ReaderControls {
   /** Whether the shown item is the one being spoken. */
   playing: boolean;
-  /** Whether the page moves with the highlight. Every seek turns this on. */
+  /** Whether the page moves with the highlight. A seek or another item turns this on. */
   following: boolean;
   setFollowing: (following: boolean) => void;
   togglePlaying: () => void;
@@ -29,6 +29,11 @@ export function useReaderControls(place: Place): ReaderControls {
   const inPlayer = usePlayer((state) => state.place?.track.item.id === track.item.id);
   const playing = usePlayer((state) => state.status === "playing") && inPlayer;
   const [following, setFollowing] = useState(true);
+  const [followedId, setFollowedId] = useState(track.item.id);
+  if (followedId !== track.item.id) {
+    setFollowedId(track.item.id);
+    setFollowing(true);
+  }
 
   const seek = useCallback((command: () => void) => {
     command();

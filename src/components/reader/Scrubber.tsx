@@ -63,7 +63,8 @@ export function Scrubber({ place, controls, color }: Props): ReactElement {
       {...keyProps}
       accessible
       tabIndex={0}
-      role="slider"
+      // iOS takes swipes only for this name of the role. Browsers get "slider".
+      accessibilityRole="adjustable"
       aria-label="Position"
       aria-valuemin={0}
       aria-valuemax={100}

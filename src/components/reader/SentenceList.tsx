@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState, type ReactElement } from "react";
+import { useEffectEvent, useLayoutEffect, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { SentenceRow } from "@/src/components/reader/SentenceRow";
@@ -19,13 +19,13 @@ interface Props {
   controls: ReaderControls;
   sentences: Sentence[];
   openingIndex: number;
-  window: SentenceWindow;
+  pages: SentenceWindow;
   heading: ReactElement;
   onHeadingInView: (inView: boolean) => void;
 }
 
 export function SentenceList(props: Props): ReactElement {
-  const { place, controls, sentences, openingIndex, window, heading, onHeadingInView } = props;
+  const { place, controls, sentences, openingIndex, pages, heading, onHeadingInView } = props;
   const { playing, following } = controls;
   const { index, tickStart, tickEnd } = place.sentence;
   const { rate } = useSettings();
@@ -37,14 +37,19 @@ export function SentenceList(props: Props): ReactElement {
   );
   const rowOf = (sentenceIndex: number): number =>
     sentenceIndex - firstIndex + rows.length - sentences.length;
-  // The first sentence is shown under the heading, from the very top.
+  // An item that has not been begun is shown from its heading.
+  const restingRow = index === 0 && !playing ? rowOf(0) - 1 : rowOf(index);
   const [openingRow] = useState(openingIndex === 0 ? 0 : rowOf(openingIndex));
 
+  // A list that opens at its top, or is too short to scroll, sends no scroll event.
+  const tellOpening = useEffectEvent(() => onHeadingInView(firstIndex === 0));
+  useLayoutEffect(() => tellOpening(), []);
+
   const followProps = useFollowScroll<Row>({
-    row: following ? (index === 0 && !playing ? rowOf(-1) : rowOf(index)) : null,
+    row: following ? restingRow : null,
     speakingMs: playing ? ticksToSeconds(tickEnd - tickStart, rate) * 1000 : null,
     openingRow,
-    onOutOfReach: window.reopen,
+    onOutOfReach: pages.reopen,
     onScroll(offset, byListener) {
       if (byListener) controls.setFollowing(false);
       onHeadingInView(firstIndex === 0 && offset < size.target);
@@ -70,9 +75,9 @@ export function SentenceList(props: Props): ReactElement {
           />
         )
       }
-      onStartReached={following ? undefined : window.growBack}
+      onStartReached={following ? undefined : pages.growBack}
       onStartReachedThreshold={1}
-      onEndReached={window.growOn}
+      onEndReached={pages.growOn}
       onEndReachedThreshold={3}
       contentContainerStyle={styles.content}
     />

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 
 import { Caption } from "@/src/components/common/Caption";
@@ -22,7 +22,7 @@ export function SpeedStepper(): ReactElement {
     rate === limit ? colors.outline : colors.onSurface;
   useAnnouncement(formatRate(rate));
   return (
-    <View style={styles.body}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
       <View style={styles.stepper}>
         <GlyphButton
           icon={rate === MIN_RATE ? "minus-circle-outline" : "minus-circle"}
@@ -48,12 +48,12 @@ export function SpeedStepper(): ReactElement {
         />
       </View>
       <Caption style={styles.note}>Applies to everything you listen to.</Caption>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { gap: space.m, padding: space.l },
+  body: { gap: space.m, paddingVertical: space.l, paddingHorizontal: space.s },
   stepper: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
   value: {
     minWidth: size.target * 3,

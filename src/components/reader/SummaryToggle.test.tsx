@@ -35,14 +35,14 @@ const variantPlaying = () => player.store.getState().place.track.variant;
 test("Acceptance 9: Summary toggle", async () => {
   installSummarizer();
   await openLongItem();
-  expect(screen.getByRole("slider").props["aria-valuetext"]).toBe("0:00 of 20:00");
+  expect(screen.getByRole("adjustable").props["aria-valuetext"]).toBe("0:00 of 20:00");
   await playFrom(300, "original");
   await askForSummary();
 
   expect(await getSummaryState("a")).toBe("ready");
   const { extent } = await getTrack("a", "summary");
   expect(extent.ticks).toBeLessThanOrEqual(TEN_MINUTES);
-  expect(screen.getByRole("slider").props["aria-valuetext"]).toMatch(/of (9:\d\d|10:00)$/);
+  expect(screen.getByRole("adjustable").props["aria-valuetext"]).toMatch(/of (9:\d\d|10:00)$/);
   expect(button("10-minute version")).toBeSelected();
   expect(button("Create summary")).toBeNull();
   expect(currentIndex() / extent.sentenceCount).toBeCloseTo(0.5, 1);
@@ -93,9 +93,9 @@ test("a failed summary offers a retry, and switching starts no speech", async ()
 
   model.mode = "quick";
   await press("Retry");
-  expect(screen.getByRole("slider").props["aria-valuetext"]).toMatch(/of (9:\d\d|10:00)$/);
+  expect(screen.getByRole("adjustable").props["aria-valuetext"]).toMatch(/of (9:\d\d|10:00)$/);
   await press("Original");
-  expect(screen.getByRole("slider").props["aria-valuetext"]).toBe("0:00 of 20:00");
+  expect(screen.getByRole("adjustable").props["aria-valuetext"]).toBe("0:00 of 20:00");
   expect(phone.engine.heard).toEqual([]);
 });
 

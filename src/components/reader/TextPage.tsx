@@ -21,21 +21,21 @@ interface Props {
 
 /** The text of one track. A far jump mounts a new list, which opens right at its sentence. */
 export function TextPage({ controls, heading, ...listProps }: Props): ReactElement {
-  const window = useSentenceWindow(listProps.place);
-  const { loaded } = window;
+  const pages = useSentenceWindow(listProps.place);
+  const { loaded } = pages;
   // Scrolling would take the row under a screen reader's focus away, and make it speak.
   const holdStill = useScreenReader() && controls.playing;
   const following = controls.following && !holdStill;
 
   function returnToSentence(): void {
     controls.setFollowing(true);
-    if (holdStill) window.reopen();
+    if (holdStill) pages.reopen();
   }
 
-  if (window.failed) {
+  if (pages.failed) {
     return (
       <Problem title="This text could not be read" text="Your place is kept.">
-        <ActionButton mode="contained" onPress={window.reopen}>
+        <ActionButton mode="contained" onPress={pages.reopen}>
           Retry
         </ActionButton>
       </Problem>
@@ -51,7 +51,7 @@ export function TextPage({ controls, heading, ...listProps }: Props): ReactEleme
           controls={{ ...controls, following }}
           sentences={loaded.sentences}
           openingIndex={loaded.opening.index}
-          window={window}
+          pages={pages}
           heading={heading}
         />
       )}

@@ -48,6 +48,7 @@ export class Follower<Row> {
     if (!isInReach(list, row)) return false;
     const offset = this.target();
     if (offset === this.aimedAt) return true;
+    clearTimeout(this.settling);
     this.aimedAt = offset;
     this.handOnPage = false;
     this.atRest = offset === 0 && list.getAbsoluteLastScrollOffset() === 0;

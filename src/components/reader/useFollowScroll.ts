@@ -49,11 +49,11 @@ export function useFollowScroll<Row>(options: Options): ListProps<Row> {
     ref: follower.attach,
     initialScrollIndex: openingRow > 0 ? openingRow : undefined,
     initialScrollIndexParams: openingParams(follower, openingRow),
-    // Its first frame holds only the opening row.
+    // Its first frame lacks the rows above the opening one.
     style: { opacity: opened ? 1 : 0 },
     onLoad: () => setOpened(true),
     onCommitLayoutEffect() {
-      if (!follower.aim()) onOutOfReach();
+      if (!follower.aim() && opened) onOutOfReach();
     },
     onScroll({ nativeEvent }) {
       onScroll(nativeEvent.contentOffset.y, follower.isByListener(nativeEvent));

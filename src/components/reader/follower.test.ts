@@ -1,0 +1,73 @@
+import { Follower } from "@/src/components/reader/follower";
+
+/** Rows of 100 on a page of 400, so that row N rests at offset 100 N - 100. */
+function followRow(row, rowCount = 100) {
+  const list = {
+    props: { data: Array(rowCount) },
+    getLayout: (index) => ({ y: index * 100, height: 100 }),
+    getFirstItemOffset: () => 0,
+    getWindowSize: () => ({ height: 400 }),
+    getAbsoluteLastScrollOffset: () => 0,
+    computeVisibleIndices: () => ({ startIndex: 0, endIndex: 3 }),
+    scrollToOffset: jest.fn(),
+  };
+  const follower = new Follower();
+  follower.attach(list);
+  const moveTo = (next) => {
+    follower.follow(next, 0, true);
+    return follower.aim();
+  };
+  const scrolls = (y, pageHeight = 400) =>
+    follower.isByListener({
+      contentOffset: { y },
+      contentSize: { height: rowCount * 100 },
+      layoutMeasurement: { height: pageHeight },
+    });
+  return { list, follower, moveTo, scrolls, reached: moveTo(row) };
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test("its own scroll is not the listener's, however late it is reported", () => {
+  const { moveTo, scrolls } = followRow(3);
+  expect([scrolls(50), scrolls(200)]).toEqual([false, false]);
+  moveTo(4);
+  jest.runAllTimers();
+  expect(scrolls(220)).toBe(false);
+});
+
+test("a scroll from rest is the listener's, unless the page changed its size", () => {
+  for (const [pageHeight, byListener] of [
+    [400, true],
+    [700, false],
+  ]) {
+    const { scrolls } = followRow(3);
+    scrolls(200);
+    jest.runAllTimers();
+    expect(scrolls(40, pageHeight)).toBe(byListener);
+  }
+});
+
+test("a hand takes over from a scroll that is under way", () => {
+  const { follower, scrolls } = followRow(5);
+  follower.noticeHand();
+  expect(scrolls(50)).toBe(true);
+});
+
+test("a scroll that was cut short is taken up again", () => {
+  const { list, scrolls } = followRow(5);
+  scrolls(150);
+  jest.runAllTimers();
+  expect(list.scrollToOffset.mock.calls).toEqual(Array(2).fill([{ offset: 400, animated: true }]));
+});
+
+test.each([
+  ["far from the page", 50, 100],
+  ["before the list", -1, 100],
+  ["after the list", 8, 8],
+  ["in a list that has grown too long", 2, 1001],
+])("a row %s is out of reach", (_, row, rowCount) => {
+  const { list, reached } = followRow(row, rowCount);
+  expect(reached).toBe(false);
+  expect(list.scrollToOffset).not.toHaveBeenCalled();
+});
