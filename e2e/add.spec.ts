@@ -1,4 +1,4 @@
-import { textPdf } from "@/test-support/pdfs";
+import { textPdf } from "../test-support/pdfs";
 
 import {
   button,

@@ -77,8 +77,9 @@ export function BacklogList({ filter }: { filter: BacklogFilter }): ReactElement
       onDragBegin={hapticTap}
       onPlaceholderIndexChange={hapticTap}
       onDragEnd={({ from, to }) => move(from, to)}
-      onEndReached={loadMore}
-      windowSize={5}
+      // A drag would end if a page were added, or if its row left the drawn window.
+      onEndReached={dragging ? undefined : loadMore}
+      windowSize={dragging ? 41 : 5}
       containerStyle={layout.fill}
       style={layout.fill}
       contentContainerStyle={[layout.column, styles.content]}
