@@ -60,10 +60,12 @@ export class Follower<Row> {
   isByListener({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
     clearTimeout(this.settling);
     if (this.row === null) return false;
-    // A page that changes its size is scrolled by the system.
-    if (Math.abs(layoutMeasurement.height - this.pageHeight) > 1) this.atRest = false;
+    const target = this.target();
+    // A page that is laid out anew is scrolled by the system, or by FlashList.
+    const resized = Math.abs(layoutMeasurement.height - this.pageHeight) > 1;
+    if (resized || target !== this.aimedAt) this.atRest = false;
     const farthest = Math.max(0, contentSize.height - layoutMeasurement.height);
-    const onTarget = Math.abs(contentOffset.y - Math.min(this.target(), farthest)) <= NEAR_ENOUGH;
+    const onTarget = Math.abs(contentOffset.y - Math.min(target, farthest)) <= NEAR_ENOUGH;
     if (!onTarget && (this.handOnPage || this.atRest)) return true;
     this.settling = setTimeout(() => this.settle(onTarget), SETTLE_MS);
     return false;

@@ -56,6 +56,8 @@ export function useFollowScroll<Row>(options: Options): ListProps<Row> {
       if (!follower.aim() && opened) onOutOfReach();
     },
     onScroll({ nativeEvent }) {
+      // react-native-web reports once more after a scroll, even for a list that is gone by then.
+      if (nativeEvent.layoutMeasurement.height === 0) return;
       onScroll(nativeEvent.contentOffset.y, follower.isByListener(nativeEvent));
     },
   };
