@@ -11,12 +11,9 @@ function followRow(row, rowCount = 100) {
     computeVisibleIndices: () => ({ startIndex: 0, endIndex: 3 }),
     scrollToOffset: jest.fn(),
   };
-  const follower = new Follower();
+  const follower = new Follower(0);
   follower.attach(list);
-  const moveTo = (next) => {
-    follower.follow(next, 0, true);
-    return follower.aim();
-  };
+  const moveTo = (next) => follower.follow(next, 0, true);
   const scrolls = (y, pageHeight = 400) =>
     follower.isByListener({
       contentOffset: { y },
@@ -59,6 +56,13 @@ test("a scroll that was cut short is taken up again", () => {
   scrolls(150);
   jest.runAllTimers();
   expect(list.scrollToOffset.mock.calls).toEqual(Array(2).fill([{ offset: 400, animated: true }]));
+});
+
+test("the row that a list opened at is never given up, wherever the list thinks it is", () => {
+  const { list } = followRow(0);
+  const follower = new Follower(50);
+  follower.attach(list);
+  expect(follower.follow(50, 0, false)).toBe(true);
 });
 
 test.each([

@@ -16,13 +16,15 @@ const NEAR_ENOUGH = 8;
  */
 export class Follower<Row> {
   private list: FlashListRef<Row> | null = null;
-  private row: number | null = null;
   private heard = 0;
   private aimedAt: number | null = null;
   private gliding = false;
   private atRest = false;
   private handOnPage = false;
   private settling: ReturnType<typeof setTimeout> | undefined;
+
+  /** Takes the row that the list opens at. */
+  constructor(private row: number | null) {}
 
   readonly attach = (list: FlashListRef<Row> | null): void => {
     this.list = list;
@@ -33,27 +35,33 @@ export class Follower<Row> {
     this.handOnPage = true;
   };
 
-  /** Null leaves the page alone. `heard` is the share of the row that has been spoken. */
-  follow(row: number | null, heard: number, animated: boolean): void {
-    this.row = row;
+  /**
+   * Null leaves the page alone. `heard` is the share of the row that has been spoken.
+   * Returns false for a row that is out of reach, which the one it opened at never is.
+   */
+  follow(row: number | null, heard: number, animated: boolean): boolean {
+    const reachable = row === null || row === this.row || this.isInReach(row);
+    this.row = reachable ? row : null;
     this.heard = heard;
-    if (row === null) this.aimedAt = null;
-    else if (this.target() !== this.aimedAt) this.gliding = animated;
+    if (this.target() !== this.aimedAt) this.gliding = animated;
+    this.aim();
+    return reachable;
   }
 
-  /** Called after each layout too, as rows are measured. False if the row is out of reach. */
-  aim(): boolean {
-    const { list, row } = this;
-    if (!list || row === null) return true;
-    if (!isInReach(list, row)) return false;
+  /** Called after each layout too, as rows are measured and the page is resized. */
+  aim(): void {
+    const { list } = this;
+    if (!list || this.row === null) {
+      this.aimedAt = null;
+      return;
+    }
     const offset = this.target();
-    if (offset === this.aimedAt) return true;
+    if (offset === this.aimedAt) return;
     clearTimeout(this.settling);
     this.aimedAt = offset;
     this.handOnPage = false;
     this.atRest = offset === 0 && list.getAbsoluteLastScrollOffset() === 0;
     list.scrollToOffset({ offset, animated: this.gliding });
-    return true;
   }
 
   /** Whether this scroll is the listener's: by hand, by a screen reader or by a browser's search. */
@@ -87,6 +95,14 @@ export class Follower<Row> {
     }
   }
 
+  private isInReach(row: number): boolean {
+    if (!this.list) return false;
+    const rowCount = this.list.props.data?.length ?? 0;
+    const { startIndex, endIndex } = this.list.computeVisibleIndices();
+    const near = row >= startIndex - REACH_ROWS && row <= endIndex + REACH_ROWS;
+    return near && row >= 0 && row < rowCount && rowCount <= MAX_ROWS;
+  }
+
   private target(): number {
     const { row } = this;
     return row === null ? 0 : restingOffset(this.boxOf(row), this.pageHeight, this.heard);
@@ -101,11 +117,4 @@ export class Follower<Row> {
     const { y = 0, height = 0 } = this.list?.getLayout(row) ?? {};
     return { top: (this.list?.getFirstItemOffset() ?? 0) + y, height };
   }
-}
-
-function isInReach<Row>(list: FlashListRef<Row>, row: number): boolean {
-  const rowCount = list.props.data?.length ?? 0;
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  const near = row >= startIndex - REACH_ROWS && row <= endIndex + REACH_ROWS;
-  return near && row >= 0 && row < rowCount && rowCount <= MAX_ROWS;
 }

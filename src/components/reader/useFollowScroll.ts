@@ -26,23 +26,23 @@ type ListProps<Row> = Partial<FlashListProps<Row>> & {
 /** The props that make a FlashList open at a row, and follow another. */
 export function useFollowScroll<Row>(options: Options): ListProps<Row> {
   const { row, speakingMs, openingRow, onOutOfReach, onScroll } = options;
-  const [follower] = useState(() => new Follower<Row>());
+  const [follower] = useState(() => new Follower<Row>(openingRow));
   const [opened, setOpened] = useState(false);
   const inFront = useInFront();
-  const animated = useAppTheme().animation.scale > 0 && inFront && opened;
+  const animated = useAppTheme().animation.scale > 0 && inFront;
 
   const follow = useEffectEvent((heard: number) => {
-    follower.follow(row, heard, animated);
-    if (opened && !follower.aim()) onOutOfReach();
+    if (!follower.follow(row, heard, animated)) onOutOfReach();
   });
 
   useLayoutEffect(() => {
+    if (!opened) return;
     follow(0);
     if (speakingMs === null || !inFront) return;
     const startedAt = Date.now();
     const ticking = setInterval(() => follow((Date.now() - startedAt) / speakingMs), TICK_MS);
     return () => clearInterval(ticking);
-  }, [row, speakingMs, inFront]);
+  }, [opened, row, speakingMs, inFront]);
 
   return {
     ...scrollerProps(follower.noticeHand),
@@ -52,9 +52,7 @@ export function useFollowScroll<Row>(options: Options): ListProps<Row> {
     // Its first frame lacks the rows above the opening one.
     style: { opacity: opened ? 1 : 0 },
     onLoad: () => setOpened(true),
-    onCommitLayoutEffect() {
-      if (!follower.aim() && opened) onOutOfReach();
-    },
+    onCommitLayoutEffect: () => follower.aim(),
     onScroll({ nativeEvent }) {
       // react-native-web reports once more after a scroll, even for a list that is gone by then.
       if (nativeEvent.layoutMeasurement.height === 0) return;
