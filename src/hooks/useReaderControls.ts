@@ -49,8 +49,8 @@ export function useReaderControls(place: Place): ReaderControls {
 
   function togglePlaying(): void {
     if (playing) player.pause();
-    else if (inPlayer) player.play();
-    else player.playFrom(place);
+    // Not from `place`, which lags behind a seek that is still being saved.
+    else player.playItem(track.item.id);
   }
 
   function nextItem(): void {

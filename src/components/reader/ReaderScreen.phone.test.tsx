@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform } from "react-native";
 
 import { button, currentIndex, openItem, perform, press, showApp } from "@/test-support/screens";
 
-import * as itemText from "@/src/components/reader/ItemText";
+import * as itemText from "@/src/components/common/ItemText";
 import { addLink } from "@/src/services/intake/addLink";
 import { deleteItem } from "@/src/services/library/deletion";
 import { player } from "@/src/services/player";

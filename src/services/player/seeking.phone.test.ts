@@ -142,6 +142,13 @@ test("skipping in another item moves its saved place and leaves playback alone",
   expect([heard(), speaking(), await savedIndex("B")]).toEqual([[line("A", 3)], line("A", 3), 15]);
 });
 
+test("Play straight after a scrub in an item that is not in the player starts at the new place", async () => {
+  await addItem("A", 60);
+  const shown = await placeAt("A", 0);
+  await does(() => [player.scrub(0.51, shown), player.playItem("A")]);
+  expect(heard()).toEqual([line("A", 30)]);
+});
+
 describe("the summary", () => {
   beforeEach(async () => {
     await addItem("A", 1);

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 
-import { JapaneseText } from "@/src/components/reader/JapaneseText";
+import { JapaneseText } from "@/src/components/common/JapaneseText";
 import { useAppTheme } from "@/src/components/theme";
 import type { ItemLanguage } from "@/src/data/model";
 
