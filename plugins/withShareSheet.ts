@@ -2,8 +2,8 @@ import { type ConfigPlugin, withPlugins } from "expo/config-plugins";
 
 /**
  * iOS ends an extension that passes about 120 MB, and starts every Expo module linked into it.
- * React Native's own kind of library has to stay: it starts only when used, and the generated list
- * of components, which both targets share, throws if one is missing.
+ * React Native's own kind of library has to stay: the generated list of components, which both
+ * targets share, throws if one is missing.
  */
 export const MODULES_LEFT_OUT = [
   "@expo/dom-webview",

@@ -1,11 +1,11 @@
 import { AndroidConfig, XML } from "expo/config-plugins";
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
-import { existsSync, readdirSync, readFileSync, realpathSync } from "node:fs";
+import { existsSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 
 import { autolinking, ROOT } from "./expo";
+import { PATCHES } from "./patches";
 
 /** None of these asks the listener for anything. */
 const ALLOWED_PERMISSIONS = [
@@ -75,6 +75,20 @@ export async function checkAndroid(project: string): Promise<void> {
     );
   });
 
+  test("other apps can reach only the launcher and the share target", () => {
+    const exported = applications
+      .flatMap(({ activity = [], receiver = [], service = [] }) => [
+        ...activity,
+        ...receiver,
+        ...service,
+      ])
+      .filter(({ $ }) => $["android:exported"] === "true");
+    assert.deepEqual(
+      exported.map(({ $ }) => $["android:name"]),
+      [".MainActivity", "expo.modules.shareactivity.ShareActivity"],
+    );
+  });
+
   test("the app may see the speech engines", () => {
     const intents = manifests.flatMap(({ queries = [] }) => queries.flatMap((q) => q.intent ?? []));
     assert.ok(actionsOf(intents).includes("android.intent.action.TTS_SERVICE"));
@@ -109,18 +123,11 @@ export async function checkAndroid(project: string): Promise<void> {
     );
   });
 
-  test("each Kotlin patch is applied, and its package builds from source", () => {
-    const patches = readdirSync(path.join(ROOT, "patches")).filter((file) =>
-      /^\+\+\+ .*\.kt$/m.test(readFileSync(path.join(ROOT, "patches", file), "utf8")),
+  test("a package with a Kotlin patch builds from source", () => {
+    const packages = PATCHES.filter(({ diff }) => /^\+\+\+ .*\.kt$/m.test(diff)).map(
+      ({ name }) => name,
     );
-    const packages = patches.map((file) => file.replace(/\+[^+]*$/, ""));
     assert.ok(packages.includes("expo-speech") && packages.includes("react-native-track-player"));
-    // Git will not look behind a link, which node_modules may be.
-    const cwd = path.dirname(realpathSync(path.join(ROOT, "node_modules")));
-    for (const file of patches) {
-      const patch = path.join(ROOT, "patches", file);
-      execFileSync("git", ["apply", "--reverse", "--check", patch], { cwd });
-    }
     const fromSource = expo.configuration?.buildFromSource ?? [];
     const compiledWithoutPatch = expo.modules
       .filter(({ packageName }) => packages.includes(packageName))

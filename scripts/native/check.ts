@@ -6,6 +6,7 @@ import { describe } from "node:test";
 import { checkAndroid } from "./android";
 import { ROOT, runExpo, temporaryFolder } from "./expo";
 import { checkIos } from "./ios";
+import { checkPatches } from "./patches";
 
 const project = temporaryFolder();
 for (const input of ["package.json", "app.json", "app.config.ts", "assets", "modules", "plugins"]) {
@@ -14,5 +15,6 @@ for (const input of ["package.json", "app.json", "app.config.ts", "assets", "mod
 symlinkSync(path.join(ROOT, "node_modules"), path.join(project, "node_modules"));
 runExpo(["prebuild", "--no-install"], project);
 
+describe("Patches", checkPatches);
 describe("Android", () => checkAndroid(project));
 describe("iOS", () => checkIos(project));
