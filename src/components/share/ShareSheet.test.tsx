@@ -96,6 +96,8 @@ test("selected text is saved, once however often the sheet is drawn", async () =
   screen.rerender(<ShareSheet fontScale={2} text="潮が満ちる。" />);
   await pass(0);
   expect(screen.getByText("Saved")).toHaveStyle({ fontSize: 48 });
+  // React Native's own scale is 0 in an extension, which would hide the text.
+  expect(screen.getByText("Saved")).toHaveProp("allowFontScaling", false);
   expect(await openApp()).toMatchObject([{ title: "潮が満ちる。", status: "ready" }]);
 });
 

@@ -1,4 +1,4 @@
-import { close, type InitialProps, Text } from "expo-share-extension";
+import { close, type InitialProps } from "expo-share-extension";
 import { type ReactElement, useEffect } from "react";
 import {
   AccessibilityInfo,
@@ -7,6 +7,9 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
 } from "react-native";
 
 import { type ShareSaving, useShareSaving } from "@/src/hooks/useShareSaving";
@@ -34,7 +37,10 @@ export function ShareSheet({ fontScale, ...input }: Props): ReactElement {
   const saving = useShareSaving(input);
   const [headline, detail = ""] = wordsFor(saving);
   const shownMs = SHOWN_MS[saving.status];
-  const body = [styles.text, { fontSize: 17 * fontScale }];
+  const font = (size: number, weight?: TextStyle): TextProps => ({
+    allowFontScaling: false,
+    style: [styles.text, weight, { fontSize: size * fontScale }],
+  });
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${headline} ${detail}`.trim());
@@ -49,16 +55,16 @@ export function ShareSheet({ fontScale, ...input }: Props): ReactElement {
   return (
     <ScrollView contentContainerStyle={styles.sheet}>
       {saving.status === "saving" && <ActivityIndicator size="large" />}
-      <Text accessibilityRole="header" style={[body, styles.bold, { fontSize: 24 * fontScale }]}>
+      <Text accessibilityRole="header" {...font(24, styles.bold)}>
         {headline}
       </Text>
-      {detail !== "" && <Text style={body}>{detail}</Text>}
+      {detail !== "" && <Text {...font(17)}>{detail}</Text>}
       <Pressable
         accessibilityRole="button"
         onPress={() => close()}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
-        <Text style={[body, styles.bold]}>Close</Text>
+        <Text {...font(17, styles.bold)}>Close</Text>
       </Pressable>
     </ScrollView>
   );
