@@ -48,6 +48,8 @@ function project(platform, testMatch) {
 
 // Every test runs as iOS, but for *.android.test; *.phone.test runs as Android too.
 module.exports = {
+  // A cold Babel cache on a busy machine takes many seconds to load a parser.
+  testTimeout: 60_000,
   projects: [
     project("ios", ["**/*.test.ts?(x)", "!**/*.android.test.ts?(x)"]),
     project("android", ["**/*.(phone|android).test.ts?(x)"]),
