@@ -51,6 +51,7 @@ test("a page is fetched once, as https, with no cookies and for no cache", async
     { url: LINK, method: "GET", credentials: "omit", redirect: "follow" },
   ]);
   expect(requests[0].headers).toContainEqual(["Cache-Control", "no-store"]);
+  expect(requests[0].headers).toContainEqual(["User-Agent", expect.stringMatching(/^Mozilla/)]);
 });
 
 test.each([

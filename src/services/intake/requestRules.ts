@@ -9,8 +9,12 @@ export interface RequestRules {
 export const requestRules: RequestRules = {
   // Release builds block plain http.
   httpsOnly: true,
-  // Expo's fetch ignores the `cache` option. Android's client obeys this header instead, and
-  // patches/expo+*.patch turns the cache off on iOS.
-  headers: { "Cache-Control": "no-store" },
+  headers: {
+    // Expo's fetch ignores the `cache` option. Android's client obeys this header instead, and
+    // patches/expo+*.patch turns the cache off on iOS.
+    "Cache-Control": "no-store",
+    // Many sites refuse Android's default, "okhttp", and iOS's would tell them the system's version.
+    "User-Agent": "Mozilla/5.0 (Mobile) ArticleTextSpeech",
+  },
   noConnectionMessage: "The site could not be reached over a secure (https) connection.",
 };
