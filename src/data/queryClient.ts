@@ -15,6 +15,6 @@ export const queryKeys = {
   item: (itemId: string) => ["item", itemId] as const,
   /** Prefix of one item's pages of sentences, which never change once they are stored. */
   sentences: (itemId: string) => ["sentences", itemId] as const,
-  settings: ["settings"],
+  startup: ["startup"],
   voices: ["voices"],
 } as const;

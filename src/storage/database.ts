@@ -21,6 +21,12 @@ let connection: Connection | null = null;
 let isSetUp = false;
 /** Damage met since opening. What is intact can still be read, but nothing more is written. */
 let damage: DatabaseUnavailable | null = null;
+let damageListener: ((damage: DatabaseUnavailable) => void) | undefined;
+
+/** Tells of the first damage that a query meets. */
+export function onDamage(listener: (damage: DatabaseUnavailable) => void): void {
+  damageListener = listener;
+}
 
 /** Rejects with `DatabaseUnavailable`, and may then be called again. */
 export async function openDatabase(): Promise<void> {
@@ -60,7 +66,10 @@ function perform<Result>(task: Task<Result>, failureMessage: string): Promise<Re
       return await task(db);
     } catch (cause) {
       const failure = recogniseFailure(cause) ?? new UserError(failureMessage, { cause });
-      if (failure instanceof DatabaseUnavailable) damage = failure;
+      if (failure instanceof DatabaseUnavailable && damage === null) {
+        damage = failure;
+        damageListener?.(damage);
+      }
       throw failure;
     }
   });

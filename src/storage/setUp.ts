@@ -1,7 +1,7 @@
 import type { Connection } from "@/src/storage/connection";
-import { wipeTraces } from "@/src/storage/wipe";
 import { DatabaseUnavailable, unlessDiskIsFull } from "@/src/storage/failures";
 import { migrate, MIGRATIONS } from "@/src/storage/migrations";
+import { wipeTraces } from "@/src/storage/wipe";
 
 /** Checking reads every page, so past this size it would slow down each launch. */
 const MAX_BYTES_CHECKED = 8 * 1024 * 1024;
