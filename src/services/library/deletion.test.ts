@@ -71,6 +71,19 @@ describe("deleting an item", () => {
     expect(notices()).toHaveLength(1);
   });
 
+  test("offers Undo again if that fails, since the item would else be lost", async () => {
+    await deleteItem("secret");
+    const [first] = notices();
+    noticeStore.setState({ notices: [] });
+    const mend = failStatements(/^UPDATE item/);
+    await first.action.run();
+    mend();
+    await notices()
+      .find(({ action }) => action)
+      .action.run();
+    expect(await queuedIds()).toContain("secret");
+  });
+
   test("says so if it fails, and offers no Undo", async () => {
     failStatements(/^UPDATE item/);
     await deleteItem("secret");

@@ -8,12 +8,7 @@ import { eraseItems, hideItem, listReadIds, restoreItem } from "@/src/storage/de
 export function deleteItem(itemId: string): Promise<void> {
   announceRemoval(itemId);
   return edit(async () => {
-    if (!(await hideItem(itemId))) return;
-    notify({
-      message: "Item deleted",
-      action: { label: "Undo", run: () => edit(() => restore(itemId), itemId) },
-      onLapse: () => edit(() => erase([itemId])),
-    });
+    if (await hideItem(itemId)) offerUndo(itemId);
   }, itemId);
 }
 
@@ -26,8 +21,22 @@ export function deleteReadItems(): Promise<void> {
   });
 }
 
+function offerUndo(itemId: string): void {
+  notify({
+    message: "Item deleted",
+    action: { label: "Undo", run: () => edit(() => restore(itemId), itemId) },
+    onLapse: () => edit(() => erase([itemId])),
+  });
+}
+
 async function restore(itemId: string): Promise<void> {
-  await restoreItem(itemId);
+  try {
+    await restoreItem(itemId);
+  } catch (error) {
+    // Else there would be no way to try again, and the next launch would erase it.
+    offerUndo(itemId);
+    throw error;
+  }
   // A page that was read while the item was hidden came back empty.
   await queryClient.invalidateQueries({ queryKey: queryKeys.sentences(itemId) });
 }
