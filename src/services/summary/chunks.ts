@@ -1,6 +1,5 @@
 import type { Language, Sentence } from "@/src/data/model";
-
-import type { Chunk } from "./summarizer";
+import type { Chunk } from "@/src/services/summary/summarizer";
 
 /** The most text of each language that leaves the model room to answer. */
 export const CHUNK_CHARS: Record<Language, number> = { en: 6000, ja: 1800 };

@@ -1,8 +1,8 @@
 import type { AppleFoundationModels } from "@react-native-ai/apple";
 import { TurboModuleRegistry } from "react-native";
 
-import { isRefusal, requestFor, type ModelRequest } from "./prompt";
-import type { Summarizer } from "./summarizer";
+import { isRefusal, requestFor, type ModelRequest } from "@/src/services/summary/prompt";
+import type { Summarizer } from "@/src/services/summary/summarizer";
 
 // The package's own entry would bundle the AI SDK and its HTTP client, so only its native half is used.
 type AppleModel = typeof AppleFoundationModels;

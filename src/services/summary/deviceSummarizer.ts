@@ -1,4 +1,4 @@
-import type { Summarizer } from "./summarizer";
+import type { Summarizer } from "@/src/services/summary/summarizer";
 
 /** Browsers have no model, and Android's reports its use to Google. */
 export const deviceSummarizer: Summarizer = {

@@ -1,9 +1,8 @@
 import type { Sentence } from "@/src/data/model";
+import { joinSentences } from "@/src/services/summary/chunks";
 import { hasJapanese } from "@/src/text/language";
 import { sentencesOf } from "@/src/text/sentences";
 import { TEN_MINUTES } from "@/src/text/timeline";
-
-import { joinSentences } from "./chunks";
 
 /** One grammatical sentence. A long one is stored in several pieces. */
 type Statement = Sentence[];

@@ -1,7 +1,6 @@
 import type { Language } from "@/src/data/model";
-
-import { CHUNK_CHARS } from "./chunks";
-import type { Chunk } from "./summarizer";
+import { CHUNK_CHARS } from "@/src/services/summary/chunks";
+import type { Chunk } from "@/src/services/summary/summarizer";
 
 export interface ModelRequest {
   instructions: string;

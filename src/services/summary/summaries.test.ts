@@ -121,11 +121,24 @@ test("a failure can be retried", async () => {
   expect(await createSummary(id)).toBe(true);
 });
 
-test("a summary that can't be stored fails whole", async () => {
+test("a summary that can't be stored fails whole, and says why", async () => {
   installSummarizer();
-  failStatements(/INSERT INTO sentence/);
+  failStatements(/INSERT INTO sentence/, "database or disk is full");
   expect(await createSummary(id)).toBe(false);
   await expectNoSummary("failed");
+  expect(noticeStore.getState().notices).toEqual([
+    { message: expect.stringMatching(/free storage/) },
+  ]);
+});
+
+test("a spinner that a full disk left behind can still be cancelled", async () => {
+  const { model, result } = await startSlowly();
+  const mend = failStatements(/INTO summary/, "database or disk is full");
+  model.finish();
+  expect(await result).toBe(false);
+  mend();
+  cancelSummary(id);
+  await expectNoSummary("none");
 });
 
 test("after a kill nothing is generating", async () => {

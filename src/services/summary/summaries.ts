@@ -3,12 +3,13 @@ import { createStore } from "zustand/vanilla";
 import type { SummaryState, Track } from "@/src/data/model";
 import { announceChange, onItemRemoved } from "@/src/services/library/changes";
 import { notifyFailure } from "@/src/services/notices";
+import { condense, targetCharsOf } from "@/src/services/summary/condense";
+import { deviceSummarizer } from "@/src/services/summary/deviceSummarizer";
 import { getSummaryState, saveSummary, setSummaryState } from "@/src/storage/summaries";
 import { getTrack, readSentences } from "@/src/storage/tracks";
 import { TEN_MINUTES } from "@/src/text/timeline";
 
-import { condense, targetCharsOf } from "./condense";
-import { deviceSummarizer } from "./deviceSummarizer";
+const SAVE_FAILED = "The summary could not be saved.";
 
 /** From 0 to 1, for each item whose summary is being made. */
 export const summaryProgressStore = createStore<Record<string, number>>(() => ({}));
@@ -25,7 +26,7 @@ async function recordState(itemId: string, state: Exclude<SummaryState, "ready">
     await setSummaryState(itemId, state);
     await announceChange(itemId);
   } catch (error) {
-    notifyFailure(error, "The summary could not be saved.");
+    notifyFailure(error, SAVE_FAILED);
   }
 }
 
@@ -47,7 +48,6 @@ function release(itemId: string): void {
 
 async function generate(track: Track, signal: AbortSignal): Promise<boolean> {
   const itemId = track.item.id;
-  signal.addEventListener("abort", () => void recordState(itemId, "none"));
   await recordState(itemId, "generating");
 
   const all = await readSentences(track, 0, track.extent.sentenceCount);
@@ -57,7 +57,10 @@ async function generate(track: Track, signal: AbortSignal): Promise<boolean> {
   });
   if (signal.aborted) return false;
 
-  await saveSummary(itemId, targetCharsOf(original), summary);
+  await saveSummary(itemId, targetCharsOf(original), summary).catch((error: unknown) => {
+    notifyFailure(error, SAVE_FAILED);
+    throw error;
+  });
   await announceChange(itemId);
   return true;
 }
@@ -98,6 +101,10 @@ export function createSummary(itemId: string): Promise<boolean> {
 export function cancelSummary(itemId: string): void {
   jobs.get(itemId)?.controller.abort();
   release(itemId);
+  // Also with no job: a failed write can have left the state at `generating`.
+  void recordState(itemId, "none");
 }
 
-onItemRemoved(cancelSummary);
+onItemRemoved((itemId) => {
+  if (jobs.has(itemId)) cancelSummary(itemId);
+});
