@@ -53,3 +53,14 @@ export function failStatements(pattern, wording = "disk I/O error") {
   };
   return () => Object.assign(hooks, untouchedHooks);
 }
+
+/** From now on no statement is answered. Returns a function that lets them all through. */
+export function holdStatements() {
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  hooks.beforeStatement = () => held;
+  return () => {
+    Object.assign(hooks, untouchedHooks);
+    answer();
+  };
+}

@@ -5,9 +5,10 @@ import { player } from "@/src/services/player";
 import { getItem, saveReadyItem } from "@/src/storage/items";
 import { loadPlace } from "@/src/storage/progress";
 import { DEFAULT_SETTINGS } from "@/src/storage/settings";
-import { getTrack, readSentences } from "@/src/storage/tracks";
 import { phone } from "@/test-support/phone";
-import { source, split } from "@/test-support/sqlite/samples";
+import { placeAt, source, split } from "@/test-support/sqlite/samples";
+
+export { placeAt };
 
 /** With a one-letter id, 29 characters and a line end: two seconds at 1.0×. */
 export const line = (id, index) => `Item ${id} reads its line ${String(index).padStart(6, "0")}.`;
@@ -21,12 +22,6 @@ export async function addItem(id, content, title = undefined) {
   const text = typeof content === "number" ? lines(id, ...range(content)).join("\n\n") : content;
   await saveReadyItem(source(id, { title: title ?? text.slice(0, 20) }), split(text));
   await announceChange();
-}
-
-export async function placeAt(id, index, variant = "original") {
-  const track = await getTrack(id, variant);
-  const [sentence] = await readSentences(track, index, 1);
-  return { track, sentence };
 }
 
 /** Does something, and lets all that follows from it happen. No time passes. */
@@ -55,6 +50,14 @@ export const speaking = () => phone.engine.speaking?.text ?? null;
 export const heard = () => phone.engine.heard.map(({ text }) => text);
 
 export const notices = () => noticeStore.getState().notices.map(({ message }) => message);
+
+/** Presses Undo on the latest notice that offers it. */
+export function undo() {
+  const waiting = noticeStore.getState().notices;
+  const offer = waiting.findLast(({ action }) => action);
+  noticeStore.setState({ notices: waiting.filter((notice) => notice !== offer) });
+  return offer.action.run();
+}
 
 export function state() {
   const { status, place } = player.store.getState();

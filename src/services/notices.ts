@@ -12,8 +12,10 @@ export interface Notice {
 
 export const noticeStore = createStore<{ notices: Notice[] }>(() => ({ notices: [] }));
 
+/** A repeat takes the place of the message that still waits, so that none pile up in a pocket. */
 export function notify(notice: Notice): void {
-  noticeStore.setState(({ notices }) => ({ notices: [...notices, notice] }));
+  const stays = ({ message, action }: Notice): boolean => !!action || message !== notice.message;
+  noticeStore.setState(({ notices }) => ({ notices: [...notices.filter(stays), notice] }));
 }
 
 export function notifyFailure(error: unknown, fallback: string): void {

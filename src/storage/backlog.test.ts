@@ -46,13 +46,13 @@ describe("the next unread item", () => {
     expect(await nextUnreadId("e")).toBeNull();
   });
 
-  test("follows an item that is read or deleted, and the top follows an erased one", async () => {
+  test("follows an item that is read, deleted or erased", async () => {
     await saveReadState("b", "read");
     expect(await nextUnreadId("b")).toBe("c");
     await hideItem("d");
     expect(await nextUnreadId("d")).toBe("e");
     await eraseItems(["d"]);
-    expect(await nextUnreadId("d")).toBe("a");
+    expect(await nextUnreadId("d", 4)).toBe("e");
   });
 
   test("follows the queue as it was reordered", async () => {

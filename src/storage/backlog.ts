@@ -59,15 +59,18 @@ export function countBacklog(): Promise<Record<BacklogFilter, number>> {
   });
 }
 
-/** Never wraps. Starts from the top after null, or after an item that has been erased. */
-export function nextUnreadId(afterItemId: string | null): Promise<string | null> {
+/** Never wraps. Null is the top, and an item that has been erased stands at `lastKnownOrder`. */
+export function nextUnreadId(
+  afterItemId: string | null,
+  lastKnownOrder = -Number.MAX_VALUE,
+): Promise<string | null> {
   return read(async (db) => {
     const next = await db.first<{ id: string }>(
       `SELECT id FROM liveItem
       WHERE status = 'ready' AND readState = 'unread'
-        AND queueOrder > coalesce((SELECT queueOrder FROM item WHERE id = :afterItemId), -1e308)
+        AND queueOrder > coalesce((SELECT queueOrder FROM item WHERE id = :afterItemId), :lastKnownOrder)
       ORDER BY queueOrder LIMIT 1`,
-      { afterItemId },
+      { afterItemId, lastKnownOrder },
     );
     return next?.id ?? null;
   });

@@ -18,14 +18,15 @@ export class Bookmark {
     void this.report(this.write(from, to));
   }
 
-  /** Moves the place of an item that is not in the player. */
-  async moveSaved(itemId: string, seek: Seek): Promise<void> {
+  /** Moves the place of an item that is not in the player, unless a tap has put it there since. */
+  async moveSaved(itemId: string, seek: Seek, isInPlayer: () => boolean): Promise<void> {
     const { library } = this.ports;
     try {
       const saved = await library.loadPlace(itemId);
       const place = saved && (await seek(saved));
-      if (place) await library.savePlace(place);
-      await library.announceChange(itemId);
+      if (place && !isInPlayer()) await library.savePlace(place);
+      // The player's next move waits for this one, but need not wait for the screens.
+      void library.announceChange(itemId);
     } catch (error) {
       this.ports.tell(messageOf(error, messages.saveFailed));
     }

@@ -1,10 +1,10 @@
 import { Platform } from "react-native";
 
-import { deleteItem } from "@/src/services/library/deletion";
+import { deleteItem, deleteReadItems } from "@/src/services/library/deletion";
 import { moveItem, setReadState } from "@/src/services/library/queue";
 import { changeSettings } from "@/src/services/library/settings";
 import { startApp } from "@/src/services/startup";
-import { failStatements, killApp, resetDatabase } from "@/test-support/database";
+import { failStatements, holdStatements, killApp, resetDatabase } from "@/test-support/database";
 import {
   addItem,
   does,
@@ -21,13 +21,19 @@ import {
   speaking,
   state,
   tap,
+  undo,
   wait,
 } from "@/test-support/listening";
+import { resetNetwork } from "@/test-support/network";
 import { NETWORK_VOICES, phone, VOICES } from "@/test-support/phone";
-import { hooks } from "@/test-support/sqlite/nativeModule";
 
 import { player } from ".";
 import { messages } from "./messages";
+
+jest.mock("@/node_modules/expo-network/build/ExpoNetwork", () => ({
+  __esModule: true,
+  default: jest.requireActual("@/test-support/network").networkModule,
+}));
 
 // Timers stand still unless a test waits, so all the rest is shown to need none.
 jest.useFakeTimers();
@@ -68,9 +74,7 @@ describe("the queue", () => {
     await addItem("A", 2);
     await addItem("B", 2, "Harbour notes");
     await tap("A", 1);
-    let answer;
-    const stalled = new Promise((resolve) => (answer = resolve));
-    hooks.beforeStatement = () => stalled;
+    const answer = holdStatements();
     await hear();
 
     expect([speaking(), engine.queued[0].text]).toEqual(["Harbour notes", line("B", 0)]);
@@ -161,6 +165,42 @@ describe("the queue", () => {
     await does(() => deleteItem("A"));
     await hearAll();
     expect(heard()).toEqual([line("A", 1), line("B", 0)]);
+  });
+
+  test("Undo of the playing item brings back its place, and leaves the next one playing", async () => {
+    await addItem("A", 5);
+    await addItem("B", 5);
+    await tap("A", 2);
+    await hear();
+    await does(() => deleteItem("A"));
+    await does(undo);
+    expect([speaking(), await savedIndex("A")]).toEqual([line("B", 0), 3]);
+  });
+
+  test("when the playing item is deleted during a skip, the next still follows", async () => {
+    await addItem("A", 30);
+    await addItem("B", 1);
+    await tap("A", 1);
+    await does(() => [player.skip(15), deleteItem("A")]);
+    expect(speaking()).toBe(line("B", 0));
+  });
+
+  test("when the playing item is erased with the read ones, the queue does not wrap", async () => {
+    for (const id of ["A", "B", "C"]) await addItem(id, 3);
+    await setReadState("B", "read");
+    await tap("B", 1);
+    await does(deleteReadItems);
+    expect(speaking()).toBe(line("C", 0));
+  });
+
+  test("a deleted item is let go of even if the next can't be read", async () => {
+    await addItem("A", 5);
+    await tap("A", 1);
+    failStatements(/^SELECT id FROM liveItem/);
+    await does(() => deleteItem("A"));
+    await does(() => player.play());
+    expect([state(), speaking()]).toEqual([["stopped", null, null], null]);
+    expect(notices()).toContainEqual(expect.stringMatching(/couldn't be read/));
   });
 
   test("when the paused item is deleted, the player lets go of it", async () => {
@@ -265,6 +305,7 @@ describe("pause, stop and stale callbacks", () => {
     await hear(3);
     await killApp();
     await forgetPlayback();
+    resetNetwork();
     await does(startApp);
     expect([state(), speaking()]).toEqual([["stopped", "A", 3], null]);
     await does(() => player.play());
@@ -313,6 +354,32 @@ describe("failures", () => {
     await fail();
     expect([speaking(), await readState("A")]).toEqual([line("B", 0), "unread"]);
     expect(notices()).toEqual([messages.sentenceSkipped]);
+  });
+
+  test("a last sentence whose end is never told is said again, and then finishes the item", async () => {
+    await addItem("A", 2);
+    await addItem("B", 1);
+    await tap("A", 1);
+    await does(() => engine.finish({ reported: false }));
+    await wait(20);
+    await hear();
+    expect(heard()).toEqual([...lines("A", 1, 1), line("B", 0)]);
+    expect([await readState("A"), notices()]).toEqual(["read", []]);
+  });
+
+  test("when one of a mixed item's two voices is broken, it stops after a few of its sentences", async () => {
+    await addItem("A", lines("A", ...range(9)).join("\n\n雨が降る。\n\n"));
+    await tap("A", 0);
+    while (speaking()) await (engine.speaking.language === "ja" ? fail() : hear());
+    expect([state(), await readState("A")]).toEqual([["paused", "A", 5], "unread"]);
+    expect(notices()).toEqual([messages.sentenceSkipped, messages.engineFailing]);
+  });
+
+  test("sentences that fail far apart never stop it, and leave one notice", async () => {
+    await addItem("A", 11);
+    await tap("A", 0);
+    for (const step of range(5).flatMap(() => [fail, fail, hear])) await step();
+    expect([speaking(), notices()]).toEqual([line("A", 10), [messages.sentenceSkipped]]);
   });
 
   test("a sentence that never starts is tried again", async () => {

@@ -1,290 +1,141 @@
-import * as fc from "fast-check";
-import { Platform } from "react-native";
+import assert from "node:assert";
 
-import { deleteItem } from "@/src/services/library/deletion";
-import { moveItem, setReadState } from "@/src/services/library/queue";
-import { changeSettings } from "@/src/services/library/settings";
+import * as fc from "fast-check";
+
+import { noticeStore } from "@/src/services/notices";
 import { loadPlace } from "@/src/storage/progress";
 import { ticksToSeconds } from "@/src/text/timeline";
 import { resetDatabase, sqlite } from "@/test-support/database";
-import { addItem, forgetPlayback, line, notices, placeAt, range } from "@/test-support/listening";
+import { addItem, does, forgetPlayback, line, placeAt, range } from "@/test-support/listening";
 import { phone } from "@/test-support/phone";
-import { hooks } from "@/test-support/sqlite/nativeModule";
+import { LENGTHS, Listener } from "@/test-support/playerModel/listener";
+import {
+  answerStorage,
+  deliverCallbacks,
+  fireNextTimer,
+  places,
+  sequences,
+} from "@/test-support/playerModel/steps";
 
 import { player } from ".";
-import { messages } from "./messages";
+import { messages, previewText } from "./messages";
 
 jest.useFakeTimers();
 
 const SEQUENCES = Number(process.env.SEQUENCES ?? 300);
-const LENGTHS = { A: 9, B: 1, C: 4, D: 3 };
-const IDS = Object.keys(LENGTHS);
 const { engine } = phone;
 
-/** Every place, in the order of its item, with the words that the engine would get for it. */
-const places = {};
+/** These hold after every step, whatever is late. */
+const PROMISES = {
+  "no sentence is passed over, and the place never goes back, without a command or a failure": (
+    listener,
+  ) => !listener.strayed,
 
-/** What a listener could know without seeing the player: what they did, and what they heard. */
-class Model {
-  rate = 1;
-  /** They, or the system, have silenced it, and have not asked for sound since. */
-  wantsSilence = true;
-  /** A call paused it, and nothing has happened since that forbids resuming. */
-  mayResume = false;
-  /** A command that moves the place may still be under way. */
-  moving = false;
-  faulted = false;
-  lateCallbacks = false;
-  answerStorage = null;
-  /** An unheard sentence was left behind, and no notice has said so yet. */
-  owesNotice = null;
-  deleted = new Set();
-  markedRead = new Set();
-  faults = [];
+  "a sentence that was heard is not said again": (listener) =>
+    !listener.engineReliable || engine.speaking?.text !== listener.lastHeard,
 
-  get inStep() {
-    return !this.lateCallbacks && !this.answerStorage;
-  }
+  "it plays just when the listener wants sound": (listener, { playing }) =>
+    playing === (listener.sound === "wanted"),
 
-  completed(text) {
-    return engine.heard.some((heard) => heard.text === text && heard.outcome === "completed");
-  }
+  "nothing but a preview speaks while it is paused, and no preview while it plays": (
+    _,
+    { playing, inEngine },
+  ) => inEngine.every(({ text }) => (text === previewText.ja) !== playing),
 
-  sound() {
-    Object.assign(this, { wantsSilence: false, mayResume: false });
-  }
+  "two never overlap: the engine holds one unbroken run of one item": (_, { id, run }) => {
+    const first = run.length && places[id].findIndex((at) => at.sentence.spoken === run[0].text);
+    return run.every(({ text }, offset) => text === line(id, first + offset));
+  },
 
-  silence() {
-    Object.assign(this, { wantsSilence: true, mayResume: false });
-  }
+  // iOS has a scale of its own.
+  "nothing keeps an old speed": (listener, { run }) =>
+    run.every(({ rate }) => Math.sign(rate - 1) === Math.sign(listener.rate - 1)),
 
-  move() {
-    Object.assign(this, { moving: true, owesNotice: null });
-  }
+  "deleted text is not spoken": (listener, { id, run }) =>
+    run.length === 0 || !listener.deleted.has(id),
 
-  onPlace(from, to) {
-    if (!from || this.moving) return;
-    const { id } = from.track.item;
-    const sameItem = to?.track.item.id === id;
-    if (sameItem && to.sentence.index < from.sentence.index) {
-      if (!this.faulted) this.faults.push("the place went back by itself");
-      this.owesNotice = null;
-    }
-    const passed = places[id].slice(from.sentence.index, sameItem ? to.sentence.index : undefined);
-    if (passed.every(({ sentence }) => this.completed(sentence.spoken))) return;
-    if (!this.faulted) this.faults.push("a sentence was passed over, though nothing failed");
-    this.owesNotice ??= sameItem ? failureNotices() : 0;
-  }
+  "an item is marked read only when it was finished": (listener, { readIds }) =>
+    readIds.every((id) => listener.markedRead.has(id) || listener.heardToEnd.has(id)),
+};
 
-  releaseStorage() {
-    hooks.beforeStatement = async () => {};
-    this.answerStorage?.();
-    this.answerStorage = null;
-  }
-}
+/** These hold whenever storage and the engine's callbacks have caught up. */
+const PROMISES_IN_STEP = {
+  "it never stalls: the engine holds this sentence and the next": (listener, seen) =>
+    !(seen.playing && listener.engineReliable && !listener.settling) ||
+    seen.run.length >= Math.min(2, LENGTHS[seen.id] - seen.place.sentence.index),
 
-const failureNotices = () =>
-  notices().filter((text) => [messages.sentenceSkipped, messages.engineFailing].includes(text))
-    .length;
+  "the highlight is on the sentence being spoken": (_, { place, run }) =>
+    run[0] !== engine.speaking || place.sentence.spoken === run[0].text,
 
-const step = (name, run, ...choices) =>
-  fc.tuple(...choices).map((chosen) => ({
-    run: (model) => run(model, ...chosen),
-    toString: () => `${name}(${chosen.join(", ")})`,
-  }));
+  "the saved place is the highlight": (_, { place, saved }) =>
+    saved?.sentence.index === place?.sentence.index,
 
-const anId = fc.constantFrom(...IDS);
-const aDistance = fc.constantFrom(-15, 15);
+  "the lock screen agrees": (listener, { status, playing, place }) => {
+    const shown = phone.lockScreen();
+    if (!shown) return !playing;
+    if (status === "stopped" || shown.playing !== playing) return false;
+    const drift = shown.elapsed - ticksToSeconds(place.sentence.tickStart, listener.rate);
+    return shown.title === place.track.item.title && (!playing || Math.abs(drift) <= 3);
+  },
 
-/** The lock screen's buttons do nothing while it is not shown. */
-const onLockScreen = (run) => (model, choice) => phone.lockScreen() && run(model, choice);
+  "a finished item is marked read": (listener, { readIds }) =>
+    [...listener.finished].every((id) => readIds.includes(id)),
+};
 
-const commands = [
-  step("play", (model) => [model.sound(), player.play()]),
-  step("pause", (model) => [model.silence(), player.pause()]),
-  step("stop", (model) => [model.silence(), player.stop()]),
-  step("playItem", (model, id) => [model.sound(), model.move(), player.playItem(id)], anId),
-  step("nextItem", (model) => [model.move(), player.nextItem()]),
-  step("skip", (model, seconds) => [model.move(), player.skip(seconds)], aDistance),
-  step(
-    "tap",
-    (model, id, index) => {
-      if (model.deleted.has(id)) return;
-      model.sound();
-      model.move();
-      player.playFrom(places[id][index % LENGTHS[id]]);
-    },
-    anId,
-    fc.nat(8),
-  ),
-  step(
-    "speed",
-    (model, rate) => [(model.rate = rate), changeSettings({ rate })],
-    fc.constantFrom(0.8, 1, 3),
-  ),
-];
-
-const edits = [
-  step("delete", (model, id) => [model.move(), model.deleted.add(id), deleteItem(id)], anId),
-  step("markRead", (model, id) => [model.markedRead.add(id), setReadState(id, "read")], anId),
-  step("move", (_model, id, after) => id !== after && [moveItem(id, after)], anId, anId),
-];
-
-/** These reach JavaScript a moment later, so each is waited for: else who came first is unknown. */
-const systemEvents = [
-  step(
-    "remotePlay",
-    onLockScreen((model) => [model.sound(), phone.press("play")]),
-  ),
-  step(
-    "remotePause",
-    onLockScreen((model) => [model.silence(), phone.press("pause")]),
-  ),
-  step(
-    "remoteStop",
-    onLockScreen((model) => [model.silence(), phone.press("stop")]),
-  ),
-  step(
-    "remoteSkip",
-    onLockScreen((model, button) => [model.move(), phone.press(button)]),
-    fc.constantFrom("forward", "back"),
-  ),
-  step(
-    "remoteScrub",
-    onLockScreen((model, share) => [model.move(), phone.scrub(share)]),
-    fc.constantFrom(0, 0.5, 1),
-  ),
-  step("unplug", () => phone.unplugHeadphones()),
-  step("otherApp", () => phone.playOtherApp()),
-  step("call", (_model, trackFirst) => phone.beginCall({ trackFirst }), fc.boolean()),
-  step("hangUp", (_model, resume) => phone.endCall({ resume }), fc.boolean()),
-];
-
-const fault = (run) => (model, choice) => [(model.faulted = true), run(model, choice)];
-
-const engineEvents = [
-  step("finishUntold", () => engine.finish({ reported: false })),
-  step(
-    "fail",
-    fault(() => engine.fail()),
-  ),
-  step(
-    "failTwice",
-    fault(() => engine.fail()),
-  ).map((once) => ({ ...once, times: 2 })),
-  step(
-    "stopsStarting",
-    fault((_model, stalls) => (engine.behaviour.starts = !stalls)),
-    fc.boolean(),
-  ),
-  step("doubles", (_model, doubles) => (engine.behaviour.doubles = doubles), fc.boolean()),
-  step(
-    "stopReport",
-    (_model, report) => (engine.behaviour.stopReport = report),
-    fc.constantFrom("done", "error", "stopped", "none"),
-  ),
-  step("lateCallbacks", (model) => [(model.lateCallbacks = true), engine.events.hold()]),
-  step("callbacksArrive", (model) => [(model.lateCallbacks = false), engine.events.release()]),
-  step("slowStorage", (model) => {
-    if (model.answerStorage) return;
-    const answered = new Promise((resolve) => (model.answerStorage = resolve));
-    hooks.beforeStatement = () => answered;
-  }),
-  step("storageAnswers", (model) => model.releaseStorage()),
-  step(
-    "secondsPass",
-    fault((_model, seconds) => jest.advanceTimersByTime(seconds * 1000)),
-    fc.constantFrom(1, 6, 30),
-  ),
-];
-
-const sequences = fc.array(
-  fc.oneof(
-    { weight: 5, arbitrary: step("finish", () => engine.finish()) },
-    { weight: 5, arbitrary: fc.oneof(...commands) },
-    { weight: 1, arbitrary: fc.oneof(...commands).map((command) => ({ ...command, hasty: true })) },
-    { weight: 1, arbitrary: fc.oneof(...edits) },
-    {
-      weight: 3,
-      arbitrary: fc.oneof(...systemEvents).map((event) => ({ ...event, system: true })),
-    },
-    { weight: 5, arbitrary: fc.oneof(...engineEvents) },
-  ),
-  { maxLength: 40, size: "max" },
-);
-
-/** Whoever takes the audio while it plays must silence it, and only a signal may undo that. */
-function expectSystemEvent(model, name) {
-  const hadSound = player.store.getState().status === "playing" && phone.lockScreen()?.playing;
-  if (name.startsWith("hangUp(true") && model.mayResume) model.sound();
-  else if (name.startsWith("unplug") && hadSound) model.silence();
-  else if (name.startsWith("otherApp") && hadSound && phone.session.holdsAudio) {
-    model.silence();
-    // iOS tells it as a call that never ends.
-    model.mayResume = Platform.OS === "ios";
-  } else if (name.startsWith("call") && hadSound) model.mayResume = true;
-}
-
-async function check(model) {
-  expect(model.faults).toEqual([]);
+async function look(listener) {
   const { status, place } = player.store.getState();
+  const id = place?.track.item.id;
   const inEngine = [engine.speaking, ...engine.queued].filter(Boolean);
+  return {
+    status,
+    playing: status === "playing",
+    place,
+    id,
+    inEngine,
+    run: inEngine.filter(({ text }) => text.startsWith("Item")),
+    saved: place && listener.inStep ? await loadPlace(id) : null,
+    readIds: sqlite().prepare("SELECT id FROM item WHERE readState = 'read'").pluck().all(),
+  };
+}
 
-  if (model.wantsSilence) expect(status).not.toBe("playing");
-  if (status !== "playing") expect(inEngine).toEqual([]);
+async function settleAndCheck(listener) {
+  await phone.settle();
+  const seen = await look(listener);
+  // The only reasons to fall silent unasked.
+  if (!seen.playing && (!seen.place || listener.toldOfFailure)) listener.wants("unwanted");
+  Object.assign(listener, { hasty: false, toldOfFailure: false });
+  listener.moving &&= listener.answerStorage !== null;
 
-  // One run of one item, at one speed: nothing stale is left to overlap with it.
-  const run = inEngine.filter(({ text }) => text.startsWith("Item"));
-  if (run.length > 0) {
-    const { id } = place.track.item;
-    const first = places[id].findIndex(({ sentence }) => sentence.spoken === run[0].text);
-    expect(run.map(({ text }) => text)).toEqual(run.map((_, offset) => line(id, first + offset)));
-    expect(model.deleted.has(id)).toBe(false);
-    expect(new Set(run.map(({ rate }) => Math.sign(rate - 1)))).toEqual(
-      new Set([Math.sign(model.rate - 1)]),
-    );
-  }
-  if (!model.inStep) return;
-
-  if (run[0] && run[0] === engine.speaking) expect(place.sentence.spoken).toBe(run[0].text);
-  if (place) expect((await loadPlace(place.track.item.id)).sentence).toEqual(place.sentence);
-
-  const shown = phone.lockScreen();
-  if (status === "stopped") expect(shown).toBeNull();
-  if (status === "paused") expect(shown?.playing ?? false).toBe(false);
-  if (status === "playing") {
-    expect(shown).toMatchObject({ title: place.track.item.title, playing: true });
-    const elapsed = ticksToSeconds(place.sentence.tickStart, model.rate);
-    expect(Math.abs(shown.elapsed - elapsed)).toBeLessThanOrEqual(3);
-  }
-
-  for (const id of sqlite().prepare("SELECT id FROM item WHERE readState = 'read'").pluck().all()) {
-    expect([id, model.markedRead.has(id) || model.completed(line(id, LENGTHS[id] - 1))]).toEqual([
-      id,
-      true,
-    ]);
+  const promises = { ...PROMISES, ...(listener.inStep && PROMISES_IN_STEP) };
+  for (const [promise, holds] of Object.entries(promises)) {
+    assert(holds(listener, seen), `Broken: ${promise}`);
   }
 }
 
-/** Once the engine behaves again, the queue must play out by itself: it never stalls. */
-async function playOut(model) {
-  model.releaseStorage();
-  model.lateCallbacks = false;
-  engine.events.release();
+/** Once all behaves again, the queue must play out by itself. */
+async function playOut(listener) {
+  answerStorage(listener);
+  deliverCallbacks(listener);
   engine.behaviour.starts = true;
-  await phone.settle();
-  model.moving = false;
-  for (let turn = 0; turn < 40 && player.store.getState().status === "playing"; turn++) {
-    if (engine.speaking) engine.finish();
-    else {
-      model.faulted = true;
-      jest.advanceTimersToNextTimer();
-    }
-    await phone.settle();
-    await check(model);
+  await settleAndCheck(listener);
+  for (let turn = 0; listener.sound === "wanted"; turn++) {
+    assert(turn < 40, "Broken: the queue comes to its end");
+    if (engine.speaking) listener.hearsOut();
+    else fireNextTimer(listener);
+    await settleAndCheck(listener);
   }
-  expect(player.store.getState().status).not.toBe("playing");
-  if (model.owesNotice !== null) expect(failureNotices()).toBeGreaterThan(model.owesNotice);
+  assert(!listener.owedNotice, "Broken: a skipped sentence is reported");
+}
+
+function watch(listener) {
+  const failures = [messages.sentenceSkipped, messages.engineFailing];
+  return [
+    player.store.subscribe((now, before) => listener.seesHighlightMove(before.place, now.place)),
+    noticeStore.subscribe(({ notices }, before) => {
+      const added = notices.find((notice) => !before.notices.includes(notice));
+      if (failures.includes(added?.message)) listener.isToldOfFailure();
+    }),
+  ];
 }
 
 async function runSequence(steps) {
@@ -293,39 +144,33 @@ async function runSequence(steps) {
     UPDATE item SET deletedAt = NULL, readState = 'unread', queueOrder = unicode(id)`);
   // Long enough for the last sequence's skips and pauses not to count as recent.
   jest.advanceTimersByTime(5000);
-  const model = new Model();
-  const unsubscribe = player.store.subscribe((now, before) =>
-    model.onPlace(before.place, now.place),
-  );
+  await does(() => player.playItem("A"));
+
+  const listener = new Listener();
+  const watches = watch(listener);
   try {
-    model.sound();
-    player.playItem("A");
-    await phone.settle();
-    for (const next of steps) {
-      for (let time = 0; time < (next.times ?? 1); time++) {
-        if (next.system) {
-          await phone.settle();
-          expectSystemEvent(model, String(next));
-        }
-        next.run(model);
-        if (next.hasty) continue;
-        await phone.settle();
-        if (!model.answerStorage) model.moving = false;
-        await check(model);
+    for (const step of steps) {
+      if (step.fromSystem) {
+        if (listener.hasty) await settleAndCheck(listener);
+        // Two within half a second would be taken for one. No timer fires.
+        jest.setSystemTime(Date.now() + 1000);
       }
+      step.run(listener);
+      if (step.hasty) listener.hasty = true;
+      else await settleAndCheck(listener);
     }
-    await playOut(model);
+    await playOut(listener);
   } finally {
-    unsubscribe();
-    model.releaseStorage();
+    watches.forEach((stop) => stop());
+    answerStorage(listener);
   }
 }
 
 beforeAll(async () => {
   await resetDatabase();
-  for (const id of IDS) {
-    await addItem(id, LENGTHS[id], id === "C" ? "A title to announce" : `Item ${id}`);
-    places[id] = await Promise.all(range(LENGTHS[id]).map((index) => placeAt(id, index)));
+  for (const [id, length] of Object.entries(LENGTHS)) {
+    await addItem(id, length, id === "C" ? "A title to announce" : `Item ${id}`);
+    places[id] = await Promise.all(range(length).map((index) => placeAt(id, index)));
   }
   sqlite().pragma("synchronous = OFF");
 });

@@ -1,4 +1,12 @@
-import type { Place, Track } from "@/src/data/model";
+import type { Place, Sentence, Track } from "@/src/data/model";
+
+export type SpokenTitle = Pick<Sentence, "spoken" | "language">;
+
+export interface Destination {
+  place: Place;
+  /** Said before the text. */
+  title?: SpokenTitle;
+}
 
 export function isSameTrack(a: Track | undefined, b: Track | undefined): boolean {
   return a?.item.id === b?.item.id && a?.variant === b?.variant;

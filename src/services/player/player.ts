@@ -1,4 +1,3 @@
-import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 import type { Place, Sentence, Settings, Variant, Voice } from "@/src/data/model";
@@ -7,21 +6,19 @@ import { Bookmark } from "@/src/services/player/bookmark";
 import { nextIntent, type Intent, type IntentEvent } from "@/src/services/player/intent";
 import { LockScreen } from "@/src/services/player/lockScreen";
 import { messages } from "@/src/services/player/messages";
-import { isSamePlace, isSameTrack } from "@/src/services/player/places";
+import { MoveLine, type Move } from "@/src/services/player/moveLine";
+import {
+  type Destination,
+  isSamePlace,
+  isSameTrack,
+  type SpokenTitle,
+} from "@/src/services/player/places";
 import type { PlayerState } from "@/src/services/player/playerState";
 import type { PlayerPorts } from "@/src/services/player/ports";
 import { Seeker, type Seek } from "@/src/services/player/seeker";
 import { Speaker } from "@/src/services/player/speaker";
-import { UpNext, type Destination, type SpokenTitle } from "@/src/services/player/upNext";
+import { UpNext } from "@/src/services/player/upNext";
 import type { SessionEvent } from "@/src/services/session/mediaSession";
-import { secondsToTicks } from "@/src/text/timeline";
-
-/** How long a skip on screen waits for another before it speaks. */
-const SKIP_SETTLE_MS = 300;
-const PREPARE_NEXT_SECONDS = 60;
-
-/** Finds where to go. Null is nowhere: playback stops. */
-type Move = (from: Place | null) => Promise<Destination | null>;
 
 /**
  * Commands change the listener's intent at once, and move the place as fast as storage answers.
@@ -31,10 +28,8 @@ export class Player {
   readonly store = createStore<PlayerState>(() => ({ status: "stopped", place: null }));
   private intent: Intent = { status: "stopped" };
   private title: SpokenTitle | undefined;
-  private readonly inTurn = pLimit(1);
-  private readonly movesUnderWay = new Set<Move>();
-  private cancelSettling: (() => void) | null = null;
 
+  private readonly moves: MoveLine;
   private readonly speaker: Speaker;
   private readonly seeker: Seeker;
   private readonly upNext: UpNext;
@@ -42,13 +37,19 @@ export class Player {
   private readonly lockScreen: LockScreen;
 
   constructor(private readonly ports: PlayerPorts) {
+    this.moves = new MoveLine(ports.clock, {
+      here: () => this.place && { place: this.place, title: this.title },
+      onArrive: (destination) => this.arrive(destination),
+      onFailure: (error) => this.giveUp(messageOf(error, messages.readFailed)),
+      onRelease: () => this.speakIfDue(),
+    });
     this.speaker = new Speaker(ports, {
       onSentence: (sentence) => this.onSentence(sentence),
       onEnd: (finished) => this.onEnd(finished),
       onGiveUp: (reason) => this.giveUp(reason),
     });
     this.seeker = new Seeker(ports);
-    this.upNext = new UpNext(ports.library);
+    this.upNext = new UpNext(ports);
     this.bookmark = new Bookmark(ports);
     this.lockScreen = new LockScreen(ports);
     ports.session.listen((event) => this.onSessionEvent(event));
@@ -73,39 +74,39 @@ export class Player {
   }
 
   playItem(itemId: string): void {
-    if (itemId !== this.itemId || this.movesUnderWay.size > 0) {
-      this.move(async () => this.destinationAt(await this.ports.library.loadPlace(itemId)));
+    if (!this.holds(itemId) || this.moves.busy) {
+      this.move(async (from) => {
+        if (this.holds(itemId)) return from;
+        const place = await this.ports.library.loadPlace(itemId);
+        return place && { place };
+      });
     }
     this.play();
   }
 
   playFrom(place: Place): void {
     this.speaker.silence();
-    this.movesUnderWay.clear();
-    this.endSettling();
+    this.moves.overrule();
     this.arrive({ place });
     this.play();
   }
 
-  skip(seconds: number, from?: Place): void {
-    if (!this.seek(this.seeker.skip(seconds), from)) return;
-    this.endSettling();
-    this.cancelSettling = this.ports.clock.after(SKIP_SETTLE_MS, () => {
-      this.endSettling();
-      this.speakIfDue();
-    });
+  /** A seek acts on the item of `shown`. If that is not in the player, only its saved place moves. */
+  skip(seconds: number, shown?: Place): void {
+    this.seek(this.seeker.skip(seconds), shown);
+    if (this.moves.busy) this.moves.settle();
   }
 
-  scrub(fraction: number, from?: Place): void {
-    this.seek(this.seeker.scrub(fraction), from);
+  scrub(fraction: number, shown?: Place): void {
+    this.seek(this.seeker.scrub(fraction), shown);
   }
 
-  switchVariant(variant: Variant, from?: Place): void {
-    this.seek(this.seeker.switchVariant(variant), from);
+  switchVariant(variant: Variant, shown?: Place): void {
+    this.seek(this.seeker.switchVariant(variant), shown);
   }
 
   nextItem(): void {
-    this.move((from) => this.following(from));
+    this.move((from) => this.upNext.take(from));
   }
 
   previewVoice(voice: Voice): void {
@@ -120,10 +121,10 @@ export class Player {
   onItemRemoved(itemId: string): void {
     this.upNext.forget();
     // A move that is under way may be about to land on it.
-    if (itemId !== this.itemId && this.movesUnderWay.size === 0) return;
+    if (!this.holds(itemId) && !this.moves.busy) return;
     this.move(async (from) => {
-      if (from?.track.item.id !== itemId) return from && { place: from, title: this.title };
-      return this.intent.status === "playing" ? this.afterEnd(from) : null;
+      if (!this.holds(itemId)) return from;
+      return this.intent.status === "playing" ? this.upNext.afterEnd(from) : null;
     });
   }
 
@@ -131,31 +132,29 @@ export class Player {
     return this.store.getState().place;
   }
 
-  private get itemId(): string | undefined {
-    return this.place?.track.item.id;
+  private holds(itemId: string): boolean {
+    return this.place?.track.item.id === itemId;
   }
 
   private want(event: IntentEvent): void {
     const before = this.intent.status;
     this.intent = nextIntent(this.intent, event, this.ports.clock.now());
-    if (!this.place && this.movesUnderWay.size === 0) this.intent = { status: "stopped" };
+    if (!this.place && !this.moves.busy) this.intent = { status: "stopped" };
     const { status } = this.intent;
-    if (status !== "playing") {
-      this.hush();
-      this.endSettling();
-      this.speaker.doubtVoices();
-    }
+    this.moves.endSettling();
+    // Starting to play hushes too: a preview may be speaking.
+    if (status !== "playing" || before !== "playing") this.hush();
+    if (status !== "playing") this.speaker.doubtVoices();
     if (status !== before) this.publish({ status });
     this.speakIfDue();
   }
 
   private speakIfDue(): void {
-    const { place, title } = this;
-    const held = this.movesUnderWay.size > 0 || this.cancelSettling !== null;
-    if (!place || this.intent.status !== "playing" || held || this.speaker.reciting) return;
+    const { place, title, intent, moves, speaker } = this;
+    if (!place || intent.status !== "playing" || moves.holdsSpeech || speaker.reciting) return;
     this.title = undefined;
     if (place.track.extent.lastSpokenIndex !== null) {
-      return this.speaker.recite({ place, title }, this.lockScreen.started);
+      return speaker.recite({ place, title }, this.lockScreen.started);
     }
     this.ports.tell(messages.nothingToSpeak(place.track.item));
     this.onEnd(false);
@@ -166,45 +165,29 @@ export class Player {
     if (sentence && this.place) this.setPlace({ track: this.place.track, sentence });
   }
 
-  private endSettling(): void {
-    this.cancelSettling?.();
-    this.cancelSettling = null;
-  }
-
-  /** Returns whether it moves the player, and not just the saved place of some other item. */
-  private seek(seek: Seek, from?: Place): boolean {
-    const itemId = from?.track.item.id ?? this.itemId;
-    if (itemId === this.itemId) {
-      this.move(async (place) => this.destinationAt(place && (await seek(place))));
-    } else if (itemId !== undefined) {
-      void this.inTurn(() => this.bookmark.moveSaved(itemId, seek));
-    }
-    return itemId === this.itemId;
+  private seek(seek: Seek, shown: Place | null = this.place): void {
+    if (!shown) return;
+    const itemId = shown.track.item.id;
+    const moveSaved = (): Promise<void> =>
+      this.bookmark.moveSaved(itemId, seek, () => this.holds(itemId));
+    if (!this.holds(itemId) && !this.moves.busy) return this.moves.addAside(moveSaved);
+    // The moves ahead of this one may leave the item, or land on it.
+    this.move(async (from) => {
+      if (from && this.holds(itemId)) return { place: await seek(from.place) };
+      await moveSaved();
+      return from;
+    });
   }
 
   private move(move: Move): void {
     this.hush();
-    this.movesUnderWay.add(move);
-    void this.inTurn(async () => {
-      if (!this.movesUnderWay.has(move)) return;
-      try {
-        const destination = await move(this.place);
-        if (this.movesUnderWay.delete(move)) this.arrive(destination);
-      } catch (error) {
-        if (this.movesUnderWay.delete(move)) this.giveUp(messageOf(error, messages.readFailed));
-      }
-      this.speakIfDue();
-    });
-  }
-
-  private destinationAt(place: Place | null): Destination | null {
-    return place && { place };
+    this.moves.add(move);
   }
 
   private arrive(destination: Destination | null): void {
     this.title = destination?.title;
     this.setPlace(destination?.place ?? null);
-    if (!destination && this.movesUnderWay.size === 0) this.stop();
+    if (!destination && !this.moves.busy) this.stop();
   }
 
   private setPlace(place: Place | null): void {
@@ -220,16 +203,6 @@ export class Player {
     this.lockScreen.show(this.store.getState());
   }
 
-  private async following(from: Place | null): Promise<Destination | null> {
-    const next = from && (await this.upNext.take(from.track.item.id));
-    if (from && !next) this.ports.tell(messages.caughtUp);
-    return next;
-  }
-
-  private async afterEnd(from: Place | null): Promise<Destination | null> {
-    return this.ports.settings.getState().autoContinue ? this.following(from) : null;
-  }
-
   private giveUp(reason: string): void {
     this.pause();
     this.ports.tell(reason);
@@ -237,17 +210,13 @@ export class Player {
 
   private onSentence(sentence: Sentence): void {
     if (!this.place) return;
-    const { track } = this.place;
-    this.setPlace({ track, sentence });
-    const { rate } = this.ports.settings.getState();
-    const nearEnd =
-      track.extent.ticks - sentence.tickEnd < secondsToTicks(PREPARE_NEXT_SECONDS, rate);
-    if (nearEnd) this.upNext.prepare(track.item.id);
+    this.setPlace({ track: this.place.track, sentence });
+    this.upNext.prepareNearEnd(this.place);
   }
 
   private onEnd(finished: boolean): void {
-    if (finished && this.itemId !== undefined) this.bookmark.finish(this.itemId);
-    this.move((from) => this.afterEnd(from));
+    if (finished && this.place) this.bookmark.finish(this.place.track.item.id);
+    this.move((from) => this.upNext.afterEnd(from));
   }
 
   private onSessionEvent(event: SessionEvent): void {
@@ -263,7 +232,7 @@ export class Player {
     if (newVoice) this.speaker.doubtVoices();
     if (!newVoice && settings.rate === previous.rate) return;
     if (this.speaker.reciting) this.hush();
-    this.publish({});
+    this.lockScreen.show(this.store.getState());
     this.speakIfDue();
   }
 }

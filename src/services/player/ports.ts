@@ -11,7 +11,7 @@ export interface PlayerLibrary {
   loadPlace(itemId: string): Promise<Place | null>;
   savePlace(place: Place): Promise<void>;
   finishItem(itemId: string, markRead: boolean): Promise<void>;
-  nextUnreadId(afterItemId: string): Promise<string | null>;
+  nextUnreadId(afterItemId: string, lastKnownOrder: number): Promise<string | null>;
   setLastPlayedId(itemId: string | null): Promise<void>;
   takeInbox(): Promise<void>;
   announceChange(itemId: string): Promise<void>;

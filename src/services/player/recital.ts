@@ -1,9 +1,9 @@
-import type { Sentence } from "@/src/data/model";
+import type { Language, Sentence } from "@/src/data/model";
 import { messageOf } from "@/src/data/userError";
 import { messages } from "@/src/services/player/messages";
+import type { Destination, SpokenTitle } from "@/src/services/player/places";
 import type { PlayerPorts } from "@/src/services/player/ports";
 import { ReadAhead } from "@/src/services/player/readAhead";
-import type { Destination, SpokenTitle } from "@/src/services/player/upNext";
 import type { UtteranceListener, UtteranceQueue } from "@/src/services/player/utteranceQueue";
 import type { VoiceCast } from "@/src/services/player/voiceCast";
 import { missingVoiceMessage } from "@/src/services/speech/voiceChoice";
@@ -28,7 +28,10 @@ export class Recital {
   private state: "waiting" | "speaking" | "over" = "waiting";
   private heardAny = false;
   private retried: Sentence | undefined;
-  private skippedInARow: Sentence[] = [];
+  /** The first sentence that was skipped since one was last heard. */
+  private firstSkipped: Sentence | undefined;
+  /** By voice, or a working one would hide that half of a mixed item is being lost. */
+  private readonly skipsInARow: Record<Language, number> = { en: 0, ja: 0 };
 
   constructor(
     private readonly ports: PlayerPorts,
@@ -43,7 +46,7 @@ export class Recital {
 
   /** The first sentence not yet heard, so that a pause neither repeats nor loses one. */
   get resumeAt(): Sentence | undefined {
-    return this.skippedInARow[0] ?? this.upcoming.sentences[0];
+    return this.firstSkipped ?? this.upcoming.sentences[0];
   }
 
   begin(sessionStarted?: Promise<void>): void {
@@ -81,7 +84,7 @@ export class Recital {
     for (const sentence of this.upcoming.sentences.slice(this.queued, QUEUE_DEPTH)) {
       const hasVoice = this.say(sentence, {
         onStarted: () => this.listener.onSentence(sentence),
-        onDone: () => this.onDone(),
+        onDone: () => this.onDone(sentence),
         onFailed: () => this.onFailed(sentence),
       });
       if (!hasVoice && this.queued === 0)
@@ -99,10 +102,11 @@ export class Recital {
     );
   }
 
-  private onDone(): void {
+  private onDone({ language }: Sentence): void {
     this.upcoming.sentences.shift();
     this.queued -= 1;
     this.heardAny = true;
+    this.skipsInARow[language] = 0;
     this.tellSkipped();
     if (this.upcoming.exhausted) this.listener.onEnd(true);
     else this.feed();
@@ -114,9 +118,10 @@ export class Recital {
       return this.recover();
     }
     this.upcoming.sentences.shift();
-    this.skippedInARow.push(sentence);
+    this.firstSkipped ??= sentence;
+    const skips = ++this.skipsInARow[sentence.language];
     const { exhausted } = this.upcoming;
-    if (this.skippedInARow.length >= MAX_SKIPS_IN_A_ROW || (exhausted && !this.heardAny)) {
+    if (skips >= MAX_SKIPS_IN_A_ROW || (exhausted && !this.heardAny)) {
       return this.giveUp(messages.engineFailing);
     }
     if (!exhausted) return this.recover();
@@ -131,8 +136,8 @@ export class Recital {
   }
 
   private tellSkipped(): void {
-    if (this.skippedInARow.length > 0) this.ports.tell(messages.sentenceSkipped);
-    this.skippedInARow = [];
+    if (this.firstSkipped) this.ports.tell(messages.sentenceSkipped);
+    this.firstSkipped = undefined;
   }
 
   private giveUp(reason: string): void {

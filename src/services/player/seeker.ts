@@ -3,21 +3,17 @@ import { isSamePlace } from "@/src/services/player/places";
 import type { PlayerPorts } from "@/src/services/player/ports";
 import { secondsToTicks } from "@/src/text/timeline";
 
-/** Finds a new place from the current one; null if the item is gone. */
-export type Seek = (from: Place) => Promise<Place | null>;
+/** Finds a new place from the current one. In an item that is gone, it stays where it is. */
+export type Seek = (from: Place) => Promise<Place>;
 
 /** Skips closer together than this add up, with nothing lost to snapping. */
 const BURST_MS = 1000;
 const LOOK_BACK_SENTENCES = 48;
 
-function placeOf(track: Track, sentence: Sentence | null): Place | null {
-  return sentence && { track, sentence };
-}
-
 /** Works out where skips, scrubs and variant switches land. */
 export class Seeker {
-  private lastSkip: { pressedAt: number; aim: number; landed: Place | null } | undefined;
-  private lastSwitch: { from: Place; landed: Place | null } | undefined;
+  private lastSkip: { pressedAt: number; aim: number; landed: Place } | undefined;
+  private lastSwitch: { from: Place; landed: Place } | undefined;
 
   constructor(private readonly ports: PlayerPorts) {}
 
@@ -32,21 +28,23 @@ export class Seeker {
       const origin = addsUp ? last.aim : sentence.tickStart;
       const aim = Math.min(Math.max(origin + distance, 0), track.extent.ticks - 1);
       // However long this sentence is, a skip leaves it.
-      const landed = placeOf(
-        track,
+      const found =
         seconds > 0
           ? await this.ports.library.sentenceAtTick(track, Math.max(aim, sentence.tickEnd))
-          : await this.spokenUpTo(track, Math.min(aim, sentence.tickStart - 1)),
-      );
+          : await this.spokenUpTo(track, Math.min(aim, sentence.tickStart - 1));
+      const landed = { track, sentence: found ?? sentence };
       this.lastSkip = { pressedAt, aim, landed };
       return landed;
     };
   }
 
   scrub(fraction: number): Seek {
-    return async ({ track }) => {
+    return async ({ track, sentence }) => {
       const tick = Math.round(fraction * track.extent.ticks);
-      return placeOf(track, await this.ports.library.sentenceAtTick(track, tick));
+      return {
+        track,
+        sentence: (await this.ports.library.sentenceAtTick(track, tick)) ?? sentence,
+      };
     };
   }
 
@@ -59,9 +57,10 @@ export class Seeker {
       if (!track) return from;
       const share = from.sentence.charStart / from.track.extent.charCount;
       const charOffset = Math.round(share * track.extent.charCount);
-      const landed = placeOf(track, await this.ports.library.sentenceAtChar(track, charOffset));
-      this.lastSwitch = { from, landed };
-      return landed;
+      const sentence = await this.ports.library.sentenceAtChar(track, charOffset);
+      if (!sentence) return from;
+      this.lastSwitch = { from, landed: { track, sentence } };
+      return this.lastSwitch.landed;
     };
   }
 

@@ -1,6 +1,6 @@
 import { changeSettings } from "@/src/services/library/settings";
 import { saveSummary } from "@/src/storage/summaries";
-import { resetDatabase } from "@/test-support/database";
+import { failStatements, holdStatements, resetDatabase } from "@/test-support/database";
 import {
   addItem,
   does,
@@ -40,9 +40,7 @@ async function skip(seconds, from) {
 test("a tap reaches the engine while the database is busy", async () => {
   await addItem("A", 100);
   const place = await placeAt("A", 70);
-  let answer;
-  const busy = new Promise((resolve) => (answer = resolve));
-  hooks.beforeStatement = () => busy;
+  const answer = holdStatements();
   await does(() => player.playFrom(place));
   expect([speaking(), state()]).toEqual([line("A", 70), ["playing", "A", 70]]);
   await does(answer);
@@ -147,6 +145,51 @@ test("Play straight after a scrub in an item that is not in the player starts at
   const shown = await placeAt("A", 0);
   await does(() => [player.scrub(0.51, shown), player.playItem("A")]);
   expect(heard()).toEqual([line("A", 30)]);
+});
+
+test("with timers frozen after a skip on screen, the lock screen still starts speech", async () => {
+  await addItem("A", 60);
+  await tap("A", 0);
+  await does(() => player.skip(15));
+  await does(() => phone.press("forward"));
+  expect(speaking()).toBe(line("A", 15));
+  await does(() => [player.pause(), player.skip(15)]);
+  await does(() => phone.press("play"));
+  expect(speaking()).toBe(line("A", 22));
+});
+
+test("Play during a scrub does not go back to an older place when saving fails", async () => {
+  await addItem("A", 60);
+  await tap("A", 0);
+  failStatements(/INTO progress/);
+  await does(() => [player.scrub(0.51), player.playItem("A")]);
+  expect(speaking()).toBe(line("A", 30));
+});
+
+describe("a seek acts on the item that was shown, while the player changes item", () => {
+  let inA, inB;
+  beforeEach(async () => {
+    await addItem("A", 60);
+    await addItem("B", 60);
+    [inA, inB] = [await placeAt("A", 3), await placeAt("B", 10)];
+    await tap("B", 10);
+    await tap("A", 3);
+  });
+
+  test("the item that is being left", async () => {
+    await does(() => [player.nextItem(), player.scrub(0.51, inA)]);
+    expect([state(), await savedIndex("A")]).toEqual([["playing", "B", 10], 30]);
+  });
+
+  test("the item that is being loaded", async () => {
+    await does(() => [player.playItem("B"), player.scrub(0.51, inB)]);
+    expect([speaking(), await savedIndex("A")]).toEqual([line("B", 30), 3]);
+  });
+
+  test("but a later tap in it wins", async () => {
+    await does(() => [player.scrub(0.51, inB), player.playFrom(inB)]);
+    expect([speaking(), await savedIndex("B")]).toEqual([line("B", 10), 10]);
+  });
 });
 
 describe("the summary", () => {

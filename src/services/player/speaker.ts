@@ -1,8 +1,8 @@
 import type { Sentence, Voice } from "@/src/data/model";
 import { messages, previewText } from "@/src/services/player/messages";
+import type { Destination } from "@/src/services/player/places";
 import type { PlayerPorts } from "@/src/services/player/ports";
 import { Recital, type RecitalListener } from "@/src/services/player/recital";
-import type { Destination } from "@/src/services/player/upNext";
 import { UtteranceQueue } from "@/src/services/player/utteranceQueue";
 import { VoiceCast } from "@/src/services/player/voiceCast";
 
