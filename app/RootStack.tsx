@@ -1,6 +1,12 @@
-import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type Theme,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import { Tabs } from "@/app/Tabs";
@@ -14,6 +20,14 @@ import { useNoticeExpiry } from "@/src/hooks/useNotices";
 enableScreens();
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Lets a browser's Back button go back a screen. All share one address, so its history holds nothing. */
+const BROWSER_HISTORY: LinkingOptions<RootStackParamList> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  getPathFromState: () => "/",
+  getStateFromPath: () => undefined,
+};
 
 function navigationTheme({ dark, colors }: AppTheme): Theme {
   return {
@@ -35,7 +49,11 @@ export function RootStack(): ReactElement {
   const theme = useAppTheme();
   const animation = theme.animation.scale === 0 ? "fade" : "default";
   return (
-    <NavigationContainer theme={navigationTheme(theme)} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      linking={BROWSER_HISTORY}
+      theme={navigationTheme(theme)}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Add" component={AddScreen} />
