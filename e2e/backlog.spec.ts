@@ -1,3 +1,5 @@
+import type { Page } from "@playwright/test";
+
 import {
   actOn,
   button,
@@ -59,6 +61,17 @@ test("the mini player stands in for the continue card, on every tab", async ({ p
   await speech.expectSilence();
   await expect(page.getByTestId("mini-player")).toBeHidden();
   await expect(page.getByTestId("continue-card")).toContainText("Continue");
+});
+
+test("the continue card lets go of an item that is marked read", async ({ page, speech }) => {
+  await openWithItems(page, ["Alpha", "Beta"]);
+  await button(page, "Play").click();
+  await speech.finish("Alpha one");
+  await button(page, "Stop").click();
+  await actOn(page, "Alpha", "Mark as read");
+  await expect(page.getByTestId("continue-card")).toContainText(/Up next.*Beta/);
+  await button(page, "Play").click();
+  await speech.expectSpeaking("Beta one");
 });
 
 test("a row's estimate and progress follow playback and speed", async ({ page, speech }) => {
@@ -126,14 +139,26 @@ test("Undo is for the latest delete, and leaves Add free", async ({ page }) => {
   await expect(button(page, "Undo")).toBeHidden();
 });
 
-test("a long backlog is read page by page, to its end", async ({ page }) => {
-  await openWithManyItems(page, 100);
+async function scrollDownTo(page: Page, title: string) {
   await rows(page).first().hover();
-  await expect(row(page, "Item 100")).toHaveCount(0);
   await expect(async () => {
     await page.mouse.wheel(0, 1000);
-    await expect(row(page, "Item 100")).toBeInViewport({ timeout: 500 });
-  }).toPass();
+    await expect(row(page, title)).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [100] });
+}
+
+test("a long backlog is read page by page, to its end", async ({ page }) => {
+  await openWithManyItems(page, 100);
+  await expect(rows(page).first()).toBeVisible();
+  await expect(row(page, "Item 100")).toHaveCount(0);
+  await scrollDownTo(page, "Item 100");
+});
+
+test("the list draws its rows in a browser that is never idle", async ({ page }) => {
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await openWithManyItems(page, 20);
+  await pasteItem(page, "Tides.", "Alpha");
+  await scrollDownTo(page, "Alpha");
 });
 
 test("a second tab says that the app is open elsewhere", async ({ page, context }) => {

@@ -5,16 +5,21 @@ import { queryKeys } from "@/src/data/queryClient";
 import { usePlayer } from "@/src/hooks/usePlayer";
 import { getBacklogEntry, nextUnreadId } from "@/src/storage/backlog";
 
-/** What to offer while nothing plays: the item last listened to, else the head of the queue. */
+/** The item last listened to while it is unread, else the head of the queue. */
+async function entryToOffer(lastId: string | undefined): Promise<BacklogEntry | null> {
+  const last = lastId === undefined ? null : await getBacklogEntry(lastId);
+  if (last?.item.readState === "unread") return last;
+  const headId = await nextUnreadId(null, Number.MIN_SAFE_INTEGER);
+  return headId === null ? null : getBacklogEntry(headId);
+}
+
+/** What to offer while nothing plays. */
 export function useContinueEntry(): { entry: BacklogEntry | null; isPending: boolean } {
   const stopped = usePlayer(({ status }) => status === "stopped");
   const lastId = usePlayer(({ place }) => place?.track.item.id);
   const { data, isPending } = useQuery({
     queryKey: [...queryKeys.backlog, "continue", lastId],
-    queryFn: async () => {
-      const itemId = lastId ?? (await nextUnreadId(null));
-      return itemId === null ? null : getBacklogEntry(itemId);
-    },
+    queryFn: () => entryToOffer(lastId),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
