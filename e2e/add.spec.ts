@@ -104,6 +104,7 @@ test("an import shows its progress, and a cancel leaves nothing behind", async (
   await (await chooser).setFiles({ name: "tides.pdf", mimeType: "application/pdf", buffer });
 
   await expect(page.getByRole("progressbar")).toBeHidden();
+  await expect(page.getByText("A PDF or a .txt file").last()).toBeVisible();
   await button(page, "Go back").click();
   await expect(page.getByText("Nothing saved yet")).toBeVisible();
 });

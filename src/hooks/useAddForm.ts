@@ -44,8 +44,9 @@ export function useAddForm(firstMode: AddMode | undefined): AddForm {
     if (saved) navigation.popTo("Tabs");
   }, [saved, navigation]);
 
+  const pickerCancelled = mode === "file" && !submitted;
   return {
-    mode,
+    mode: pickerCancelled ? undefined : mode,
     choose: (way) => {
       clearError();
       setMode(way);
