@@ -21,7 +21,7 @@ export interface AppTheme extends MD3Theme {
   sources: Record<SourceType, SourceColors>;
 }
 
-export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 
 export const radius = { card: 10, sheet: 18 } as const;
 
@@ -29,6 +29,8 @@ export const size = {
   target: 48,
   largeTarget: 56,
   icon: 24,
+  /** Short labels take this much, so that their buttons come out equally wide. */
+  shortLabel: 72,
   column: 720,
   playGlyph: 96,
   playGlyphSmall: 64,

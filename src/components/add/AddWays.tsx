@@ -5,7 +5,7 @@ import { Text } from "react-native-paper";
 import { Caption } from "@/src/components/common/Caption";
 import { CardButton } from "@/src/components/common/CardButton";
 import { SourceIcon } from "@/src/components/common/SourceIcon";
-import { layout, radius, space, textStyles, useAppTheme } from "@/src/components/theme";
+import { layout, radius, size, space, textStyles, useAppTheme } from "@/src/components/theme";
 import type { SourceType } from "@/src/data/model";
 import type { AddMode } from "@/src/hooks/navigation";
 
@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
   rows: { gap: space.m },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.s },
   way: { borderRadius: radius.card },
-  shrunk: { flexGrow: 1, minWidth: "30%" },
+  shrunk: { flexGrow: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: space.m, padding: space.l },
   tile: { alignItems: "center", gap: space.xs, padding: space.s },
-  tileLabel: { fontWeight: "700", textAlign: "center" },
+  tileLabel: { minWidth: size.shortLabel, fontWeight: "700", textAlign: "center" },
 });

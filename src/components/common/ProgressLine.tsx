@@ -16,6 +16,7 @@ export function ProgressLine({ done, total, color }: Props): ReactElement {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
+      aria-valuetext={`${Math.round(percent)}%`}
       style={styles.line}
     >
       <View style={[StyleSheet.absoluteFill, styles.track, { backgroundColor: color }]} />

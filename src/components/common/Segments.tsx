@@ -46,11 +46,10 @@ const styles = StyleSheet.create({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radius.card },
   segment: {
     flexGrow: 1,
-    minWidth: "30%",
     minHeight: size.target,
     justifyContent: "center",
     paddingHorizontal: space.s,
     borderRadius: radius.card,
   },
-  label: { fontWeight: "700", textAlign: "center" },
+  label: { minWidth: size.shortLabel, fontWeight: "700", textAlign: "center" },
 });

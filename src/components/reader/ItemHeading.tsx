@@ -7,6 +7,9 @@ import { layout, space, textStyles, useAppTheme } from "@/src/components/theme";
 import type { Item } from "@/src/data/model";
 import { sourceLabel } from "@/src/data/sourceLabel";
 
+/** Room for any real title, while a runaway one cannot push the text off the page. */
+const MAX_TITLE_LINES = 6;
+
 interface Props {
   item: Item;
   children?: ReactNode;
@@ -17,7 +20,7 @@ export function ItemHeading({ item, children }: Props): ReactElement {
   return (
     <View style={[layout.column, styles.heading]}>
       <Caption style={[styles.source, { color: accent }]}>{sourceLabel(item)}</Caption>
-      <UserText role="heading" style={textStyles.headline}>
+      <UserText role="heading" numberOfLines={MAX_TITLE_LINES} style={textStyles.headline}>
         {item.title}
       </UserText>
       {children}

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { formatTime } from "@/src/components/common/formatTime";
-import { SKIP_SECONDS } from "@/src/services/session/skipSeconds";
 import { useScrubDrag } from "@/src/components/reader/useScrubDrag";
 import { size, space, textStyles } from "@/src/components/theme";
 import type { Place } from "@/src/data/model";
 import type { ReaderControls } from "@/src/hooks/useReaderControls";
 import { useScreenReader } from "@/src/hooks/useScreenReader";
 import { useSettings } from "@/src/hooks/useSettings";
+import { SKIP_SECONDS } from "@/src/services/session/skipSeconds";
 import { ticksToSeconds } from "@/src/text/timeline";
 
 /** Lets a finger take hold of the thumb at either end. */

@@ -20,12 +20,7 @@ export function TopBar({ item }: { item?: Item }): ReactElement {
         onPress={() => navigation.goBack()}
       />
       {item && (
-        <UserText
-          role="heading"
-
-          numberOfLines={1}
-          style={[textStyles.title, layout.fill]}
-        >
+        <UserText role="heading" numberOfLines={1} style={[textStyles.title, layout.fill]}>
           {item.title}
         </UserText>
       )}

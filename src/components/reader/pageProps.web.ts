@@ -15,5 +15,5 @@ export function scrollerProps(onHand: () => void): object {
 
 /** Plain text that takes a click: as buttons, thousands of sentences would bury the controls. */
 export function sentenceProps(marked: boolean): object {
-  return { role: "paragraph", tabIndex: -1, "aria-current": marked || undefined };
+  return { tabIndex: -1, "aria-current": marked || undefined };
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { Icon } from "react-native-paper";
 
 import { ConfirmSheet } from "@/src/components/common/ConfirmSheet";
-import { SettingRow } from "@/src/components/settings/SettingRow";
+import { PressableSetting } from "@/src/components/settings/PressableSetting";
 import { size, useAppTheme } from "@/src/components/theme";
 import { useBacklogCounts } from "@/src/hooks/useBacklog";
 import { deleteReadItems } from "@/src/services/library/deletion";
@@ -15,7 +15,7 @@ export function DeleteReadRow(): ReactElement {
 
   return (
     <>
-      <SettingRow
+      <PressableSetting
         title="Delete all read items"
         explanation={count > 0 ? `Erase ${items} from this device.` : "You have no read items."}
         disabled={count === 0}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Platform, Switch, type SwitchProps } from "react-native";
 
-import { SettingRow } from "@/src/components/settings/SettingRow";
+import { PressableSetting } from "@/src/components/settings/PressableSetting";
 import type { SettingTextProps } from "@/src/components/settings/SettingText";
 import { useAppTheme } from "@/src/components/theme";
 
@@ -19,7 +19,7 @@ export function SwitchRow({ value, onChange, ...text }: Props): ReactElement {
   // Only a disabled input leaves the browser's focus order. Its colours stay as they are given.
   const web = { ...ink, activeThumbColor: colors.primary, disabled: true };
   return (
-    <SettingRow
+    <PressableSetting
       {...text}
       role="switch"
       aria-checked={value}

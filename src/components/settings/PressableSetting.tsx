@@ -10,7 +10,12 @@ type Props = SettingTextProps &
   Omit<ComponentProps<typeof CardButton>, "children"> & { control: ReactNode };
 
 /** The whole row is the target. The control at its right only shows the state. */
-export function SettingRow({ title, explanation, control, ...touchable }: Props): ReactElement {
+export function PressableSetting({
+  title,
+  explanation,
+  control,
+  ...touchable
+}: Props): ReactElement {
   return (
     <Panel>
       <CardButton aria-label={title} accessibilityHint={explanation} {...touchable}>
