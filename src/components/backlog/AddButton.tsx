@@ -10,7 +10,13 @@ export const ADD_BUTTON_CLEARANCE = size.largeTarget + space.l + space.s;
 export function AddButton({ onPress }: { onPress: () => void }): ReactElement {
   return (
     <View style={[layout.column, styles.corner]}>
-      <FAB icon="plus" accessibilityLabel="Add" onPress={onPress} style={styles.button} />
+      <FAB
+        icon="plus"
+        animated={false}
+        accessibilityLabel="Add"
+        onPress={onPress}
+        style={styles.button}
+      />
     </View>
   );
 }

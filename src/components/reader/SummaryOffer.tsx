@@ -4,7 +4,7 @@ import { ActivityIndicator } from "react-native-paper";
 
 import { ActionButton } from "@/src/components/common/ActionButton";
 import { Caption } from "@/src/components/common/Caption";
-import { space } from "@/src/components/theme";
+import { layout, space } from "@/src/components/theme";
 import type { SummaryState } from "@/src/data/model";
 import { useSummaryProgress } from "@/src/hooks/useSummary";
 import { cancelSummary, createSummary } from "@/src/services/summary/summaries";
@@ -29,7 +29,7 @@ export function SummaryOffer({ itemId, state }: Props): ReactElement {
   return (
     <View style={styles.offer}>
       {generating && <ActivityIndicator aria-label="Summarising" />}
-      <Caption maxFontSizeMultiplier={1.3} style={styles.note}>
+      <Caption maxFontSizeMultiplier={1.3} style={layout.fill}>
         {note}
       </Caption>
       <ActionButton
@@ -44,6 +44,5 @@ export function SummaryOffer({ itemId, state }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  offer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.s },
-  note: { flexGrow: 1, flexShrink: 1 },
+  offer: { flexDirection: "row", alignItems: "center", gap: space.s },
 });
