@@ -12,6 +12,17 @@ const KANJI = "[\\u3400-\\u9fff\\uf900-\\ufaff々〆〇ヶ〓]|[\\ud840-\\ud87f]
 /** Else it covers one run of kanji or Latin letters, and must be kana: 絵画《睡蓮》 is a title. */
 const PLAIN_RUBY = `《(?<=((?:${KANJI}){1,20}|[A-Za-z\\dＡ-Ｚａ-ｚ０-９]{1,30})《)([ぁ-ヿ ／″＼]{1,50})》`;
 const RUBY = new RegExp(`${BARRED_RUBY}|${PLAIN_RUBY}`, "g");
+/** After a kind of work, anything but its own reading is the work's title: 絵画《ひまわり》. */
+const KINDS_OF_WORK = new Map(
+  Object.entries({
+    絵画: "かいが",
+    映画: "えいが",
+    作品: "さくひん",
+    歌劇: "かげき",
+    彫刻: "ちょうこく",
+    代表作: "だいひょうさく",
+  }),
+);
 const BETWEEN_SENTENCES = /(?<=。)(?=[ぁ-ヿ一-鿿]|$)/;
 
 /** Aozora Bunko's files begin with a block that explains their notation. */
@@ -31,11 +42,16 @@ export function* readRuby(marked: string): Iterable<Paragraph> {
   let text = "";
   let readings: Reading[] = [];
   let position = 0;
-  for (const match of marked.matchAll(RUBY)) {
+  for (
+    let match = rubyAfter(marked, 0);
+    match !== null;
+    match = rubyAfter(marked, match.index + match[0].length)
+  ) {
     const { 1: barred = "", 2: barredReading, 3: base = "", 4: kana = "", index } = match;
+    if ((KINDS_OF_WORK.get(base) ?? kana) !== kana) continue;
     let plain = marked.slice(position, index - base.length);
     position = index + match[0].length;
-    const breakAt = paragraphBreakIn(plain, text.length);
+    const breakAt = text.length > LONG_PARAGRAPH_CHARS ? paragraphBreakIn(plain, text.length) : -1;
     if (breakAt >= 0) {
       yield { text: (text + plain.slice(0, breakAt)).trimEnd(), readings };
       [text, readings, plain] = ["", [], plain.slice(breakAt)];
@@ -47,9 +63,13 @@ export function* readRuby(marked: string): Iterable<Paragraph> {
   yield { text: text + marked.slice(position), readings };
 }
 
+function rubyAfter(text: string, from: number): RegExpExecArray | null {
+  RUBY.lastIndex = from;
+  return RUBY.exec(text);
+}
+
 function paragraphBreakIn(plain: string, lengthSoFar: number): number {
-  if (lengthSoFar > 2 * LONG_PARAGRAPH_CHARS) return plain.length;
-  return lengthSoFar > LONG_PARAGRAPH_CHARS ? plain.search(BETWEEN_SENTENCES) : -1;
+  return lengthSoFar > 2 * LONG_PARAGRAPH_CHARS ? plain.length : plain.search(BETWEEN_SENTENCES);
 }
 
 /** Most notes name only a JIS position; 〓 is the printer's sign for such a character. */

@@ -1,4 +1,20 @@
+/** For character classes: the marks that can end a sentence, and what may close after them. */
+export const MARKS = ".!?。｡．！？";
+export const CLOSERS = `"'”’»)\\]」｣』）］】〕〉》〟*_`;
+
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+const ENDS_WITH_STOP = new RegExp(`[${MARKS}…][${CLOSERS}]*$`);
+const STARTS_LOWERCASE = /^["'“‘(]?[a-zà-ÿ]+(?![A-Za-z])/;
+
+/**
+ * Control, zero-width and direction characters, but for the joiners of emoji. They come in three
+ * sets because a scan for a few characters is several times faster than a scan for many.
+ */
+const INVISIBLE = [
+  /[\0-\b\x0e-\x14]/g,
+  /[\x15-\x1f\x7f\u2066-\u2069]/g,
+  /[\xad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060\ufeff]|\u200d(?![\u2190-\u2bff\ud83c-\ud83e])/g,
+];
 
 /** Accents, variation selectors, the emoji joiner, skin tones, flag tags, half-width voicing. */
 const ATTACHED = /^[\p{M}\u200d\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}ﾞﾟ]/u;
@@ -7,6 +23,25 @@ const LOW_SURROGATE = /[\udc00-\udfff]/;
 
 export function isSpeakable(text: string): boolean {
   return LETTER_OR_DIGIT.test(text);
+}
+
+/** Without a JIT, this is several times quicker than the shortest regular expression. */
+export function isKanaOrKanjiAt(text: string, index: number): boolean {
+  const code = text.charCodeAt(index);
+  return (code >= 0x3041 && code <= 0x30f6) || (code >= 0x4e00 && code <= 0x9fff);
+}
+
+export function endsWithStop(text: string): boolean {
+  return ENDS_WITH_STOP.test(text.slice(-4));
+}
+
+/** With a word in small letters, which "iPhone" is not. */
+export function startsLowercase(text: string): boolean {
+  return STARTS_LOWERCASE.test(text);
+}
+
+export function withoutInvisibles(text: string): string {
+  return INVISIBLE.reduce((rest, kind) => rest.replace(kind, ""), text);
 }
 
 /** The last place, at or before `limit`, where a cut leaves whole characters on both sides. */

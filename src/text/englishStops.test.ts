@@ -35,6 +35,11 @@ describe("abbreviations", () => {
     "We did it, you and I.¦ Did Edwin I. Hale help?",
     "She has a Ph.D. in geology.¦ He has a Ph.D.¦ They both teach.",
     "It was built on Jan. 5 by the hydr. office.",
+    "He joined Hale Inc.¦ Profits rose, and Hale Inc. Chairman Tom Ito left.",
+    "Hale Corp. Monday named a new chief.¦ The catch was 90 lbs.¦ Buyers came.",
+    "Eat lemons for vitamin C.¦ Sailors did.¦ So do I.¦ Ann met J. Hale.",
+    "The Rt. Hon. Ann Hale met Asst. Prof. Ito.",
+    "I sail this Sat. with Tom.",
     "She works at Yahoo! in sales, on Yahoo! Finance.",
   ])("%s", expectSplits);
 });
@@ -49,6 +54,8 @@ describe("quotes and brackets", () => {
     "He mends nets.¦ (He once fished.¦ It paid well.)¦ Now he rests.",
     '"The sea [...] was calm [...]" (Hale 12).¦ "It rose." (Hale 13).',
     "It was a record (!) Nobody expected.",
+    'He said, "Cast off.".¦ We left.',
+    "She was in Land Ahoy! (1965), a comedy.",
     "Alas! the boat was gone.",
   ])("%s", expectSplits);
 });
@@ -89,6 +96,7 @@ describe("addresses, notes and missing spaces", () => {
     "Use java.lang.String, ASP.Net, Node.js or report.PDF here.",
     "It ended.¦Nobody left.¦Today is Monday.¦Mr. Hale paid 1,000.¦That is a lot.",
     "Tides vary.[12]¦ Boats wait. [3][4]¦ Men sleep [5].¦ Gulls cry.²¦ It ends.",
+    "Tides vary.[3 – 5; 9]¦ Boats wait.[^1]¦ Men sleep.[better source needed]¦ It ends.",
     "The vote was close.4¦ The count took days.",
   ])("%s", expectSplits);
 });

@@ -1,6 +1,7 @@
 import { isSpeakable } from "@/src/text/characters";
 import {
   ABBREVIATIONS,
+  CLOSING_ABBREVIATIONS,
   LEADING_ABBREVIATIONS,
   NUMBER_ABBREVIATIONS,
   SENTENCE_OPENERS,
@@ -17,9 +18,14 @@ const SPEECH_TAG =
 const SOURCE_IN_BRACKETS = /^ \([^()]{1,60}\)[.,;]/;
 /** Too short to be a sentence: "At 5 a.m.", "In the U.S." */
 const OPENING_PHRASE = /^(?:At|By|In|On|From|Around|About|After|Before|Until|Since)(?: \S+){1,2}$/;
-const AFTER_A_TIME =
+const DATE_OR_ZONE =
   /^(?:(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day|[A-Z]{2,4}|Eastern|Central|Mountain|Pacific|Jan|Feb|March|April|May|June|July|Aug|Sept|Oct|Nov|Dec)$/;
 const STREET = /\S (?:[A-Z][a-z]+|\d+[a-z]{2}) (?:St|Dr)$/;
+/** A letter that is no initial: "vitamin C", "World War I", "so did I". */
+const LETTER_AS_WORD =
+  /\b(?:[Vv]itamin|[Hh]epatitis|[Pp]lan|[Tt]ype|[Gg]rade|[Gg]roup|[Cc]lass|[Oo]ption|[Ss]eries|[Pp]art|[Pp]hase|Appendix|Exhibit|War) [A-Z]$|\b(?:am|was|do|did|have|can|will|than) I$/;
+/** "Sales rose", but not "Chairman Ann Hale". */
+const STARTS_CLAUSE = /^\s+[A-Z][a-z]+,? [a-z]/;
 const NAME_WITH_MARK = /^(?:Yahoo|Jeopardy|Wham|Yum|E)$/;
 
 type NextWord = { word: string; kind: "lowercase" | "number" | "opener" | "other" };
@@ -28,7 +34,8 @@ export function endsEnglishSentence(stop: Stop): boolean {
   const { before, marks, closers, after } = stop;
   const next = nextWord(after);
   if (closers === "" && !/^\s/.test(after)) return lacksItsSpace(stop, next);
-  if (closers !== "" && (next.kind === "lowercase" || SOURCE_IN_BRACKETS.test(after))) return false;
+  if (closers !== "" && next.kind === "lowercase") return false;
+  if ((closers !== "" || marks !== ".") && SOURCE_IN_BRACKETS.test(after)) return false;
   if (marks === ".") return endsAtFullStop(stop, next);
   if (next.kind === "lowercase") return /[!?]/.test(marks) && before === before.toLowerCase();
   // After an ellipsis, "I" may as well go on with the same thought.
@@ -37,7 +44,7 @@ export function endsEnglishSentence(stop: Stop): boolean {
   return next.kind === "opener" || !NAME_WITH_MARK.test(lastWord(before));
 }
 
-function endsAtFullStop({ before, closers }: Stop, next: NextWord): boolean {
+function endsAtFullStop({ before, closers, after }: Stop, next: NextWord): boolean {
   const word = lastWord(before);
   const lowered = word.toLowerCase();
   if (closers === '"' || closers === "”") return true;
@@ -48,9 +55,10 @@ function endsAtFullStop({ before, closers }: Stop, next: NextWord): boolean {
   }
   if (next.kind === "lowercase" || next.kind === "number") return false;
   if (OPENING_PHRASE.test(before)) return false;
-  if (next.kind === "opener") return true;
-  if (lowered === "etc") return next.word !== "";
-  return /^[ap]\.m$/.test(lowered) && next.word !== "" && !AFTER_A_TIME.test(next.word);
+  if (next.kind === "opener" || LETTER_AS_WORD.test(before.slice(-12))) return true;
+  if (next.word === "" || DATE_OR_ZONE.test(next.word)) return false;
+  if (CLOSING_ABBREVIATIONS.has(lowered)) return STARTS_CLAUSE.test(after);
+  return /^(?:etc|[ap]\.m)$/.test(lowered);
 }
 
 /** "It ended.Nobody left", but not "Jane.Doe@example.com", "java.lang.String" or "ASP.Net". */
@@ -87,5 +95,5 @@ function isLabel({ word, kind }: NextWord): boolean {
 
 /** A writer who capitalises sentences goes on in lower case only after an abbreviation. */
 function mayBeAbbreviation(word: string, before: string): boolean {
-  return /^[A-Za-z]{1,5}$/.test(word) && /^[A-Z][a-z]/.test(before);
+  return /^[A-Za-z]{1,5}$/.test(word) && /^["“]?[A-Z][a-z '’]/.test(before);
 }

@@ -5,7 +5,8 @@ function words(list: string): ReadonlySet<string> {
 /** Abbreviations that lead into the next word, and so end no sentence. */
 export const LEADING_ABBREVIATIONS = words(`
   Mr Mrs Ms Mx Messrs Mme Mlle Dr Drs Prof Rev Fr Hon Pres Gov Sen Sens Rep Reps Amb Atty Supt Insp
-  Det Gen Col Maj Capt Lt Lieut Sgt Cpl Pvt Adm Cmdr Brig St Ste Mt MR MRS DR ST
+  Det Gen Col Maj Capt Lt Lieut Sgt Cpl Pvt Adm Cmdr Brig Cdr Pfc Spc Rt Asst Adj Msgr Profs Govs
+  St Ste Mt MR MRS DR ST
   v vs Vs e.g E.g eg i.e I.e ie cf Cf viz a.k.a incl excl esp approx Approx
 `);
 
@@ -16,20 +17,25 @@ export const NUMBER_ABBREVIATIONS = words(`
   sat sun gen rev matt rom cor ps
 `);
 
+/** Abbreviations that close a name or an amount, so that few capitalised words carry on from them. */
+export const CLOSING_ABBREVIATIONS = words(`
+  inc ltd corp llc plc esq ave blvd rd hwy ln yd mi oz lb lbs qt tsp tbsp hrs mins yrs
+`);
+
 /** Abbreviations that may stand inside a sentence or at its end. */
 export const ABBREVIATIONS = words(`
-  etc al inc ltd co corp bros llc plc jr sr esq dept univ assn assoc govt inst intl natl mfg misc
-  st dr ave blvd rd hwy ln sq ft yd mi oz lb lbs pt qt tsp tbsp hr hrs mins yr yrs mo wk deg
+  ${[...CLOSING_ABBREVIATIONS].join(" ")}
+  etc al co bros jr sr dept univ assn assoc govt inst intl natl mfg misc st dr sq ft pt hr yr mo wk deg
   pp vol vols ed eds edn trans ibid cit seq resp avg sp spp
   jan feb aug sep sept oct nov dec tues thur thurs
   ala ariz calif colo conn fla ga kan ky md mich minn neb nev okla tenn va vt wis wyo
 `);
 
-export function isListedAbbreviation(word: string): boolean {
-  return (
-    ABBREVIATIONS.has(word) || LEADING_ABBREVIATIONS.has(word) || NUMBER_ABBREVIATIONS.has(word)
-  );
-}
+export const ALL_ABBREVIATIONS: ReadonlySet<string> = new Set([
+  ...LEADING_ABBREVIATIONS,
+  ...NUMBER_ABBREVIATIONS,
+  ...ABBREVIATIONS,
+]);
 
 /** Words that are written with a capital only at the start of a sentence, or nearly so. */
 export const SENTENCE_OPENERS = words(`
@@ -45,7 +51,17 @@ export const SENTENCE_OPENERS = words(`
   Eventually Unfortunately Similarly Recently Currently Overall Unlike Within Like Thanks Thank
 `);
 
-/** A line that stops at one of these was wrapped. */
-export const DANGLING_WORDS = words(`
+const DANGLING_WORDS = words(`
   the a an of to in on at by for from with and or but that as is are was were than
+`);
+
+/** Whether a line stops at a word that no heading or item ends in, and so was wrapped. */
+export function endsInDanglingWord(line: string): boolean {
+  return DANGLING_WORDS.has(line.slice(line.lastIndexOf(" ") + 1));
+}
+
+/** No words by themselves: a hyphen before one of these, at a line's end, is the typesetter's. */
+export const WORD_ENDINGS = words(`
+  ed en er ers es s est ing ings ish y ly ness less ance ances ence ences tion tions sion sions ment
+  ments ity ities ous ive ful ible ture tures
 `);

@@ -1,6 +1,6 @@
-import { isSpeakable } from "@/src/text/characters";
-import { DANGLING_WORDS, LEADING_ABBREVIATIONS } from "@/src/text/englishWords";
-import { hasJapanese, languageOf } from "@/src/text/language";
+import { endsWithStop, isSpeakable, startsLowercase } from "@/src/text/characters";
+import { endsInDanglingWord, LEADING_ABBREVIATIONS, WORD_ENDINGS } from "@/src/text/englishWords";
+import { hasJapanese, isMostlyEnglish } from "@/src/text/language";
 import { LONG_PARAGRAPH_CHARS } from "@/src/text/limits";
 import { markerLength } from "@/src/text/listMarkers";
 
@@ -13,9 +13,6 @@ const LINES_AHEAD = 6;
 
 const ENDS_MID_SENTENCE = /[a-z,;]$/;
 const STARTS_MID_SENTENCE = /^(?:[a-z]+[ ,;]|[a-z]{5})/;
-const STARTS_LOWERCASE = /^["'“‘(]?[a-zà-ÿ]+(?![A-Za-z])/;
-const ENDS_IN_HYPHEN = /[^ ][-—]$/;
-const ENDS_SENTENCE = /[.!?…]["'”’)\]]*$/;
 
 /** Joins the lines that were broken only to fit a width. "" is a blank line, and must come last. */
 export function* joinWrappedLines(lines: Iterable<string>): Iterable<string> {
@@ -27,25 +24,30 @@ export function* joinWrappedLines(lines: Iterable<string>): Iterable<string> {
     while (ahead.length > (newLine === "" ? 0 : LINES_AHEAD)) {
       const line = ahead.shift() ?? "";
       if (paragraph === "") firstLine = line;
-      paragraph += line;
-      if (!isLongEnough(paragraph, line) && wrapsOn(line, ahead, firstLine)) {
-        if (!ENDS_IN_HYPHEN.test(line)) paragraph += " ";
+      const hasRoom =
+        paragraph.length <= LONG_PARAGRAPH_CHARS ||
+        (paragraph.length <= 2 * LONG_PARAGRAPH_CHARS && !endsWithStop(line));
+      if (hasRoom && ahead.length > 0 && wrapsOn(line, ahead, firstLine)) {
+        paragraph += runningOn(line, ahead[0] ?? "");
       } else {
-        yield paragraph;
+        yield paragraph + line;
         paragraph = "";
       }
     }
   }
 }
 
-function isLongEnough(paragraph: string, lastLine: string): boolean {
-  if (paragraph.length <= LONG_PARAGRAPH_CHARS) return false;
-  return endsSentence(lastLine) || paragraph.length > 2 * LONG_PARAGRAPH_CHARS;
+/** A line as it stands before the next: with a space, without one, or without its hyphen. */
+function runningOn(line: string, next: string): string {
+  const last = line[line.length - 1];
+  if ((last !== "-" && last !== "—") || line[line.length - 2] === " ") return `${line} `;
+  const isOneWord = last === "-" && WORD_ENDINGS.has(/^[a-z]*/.exec(next)?.[0] ?? "");
+  return isOneWord ? line.slice(0, -1) : line;
 }
 
 function wrapsOn(line: string, following: string[], firstLine: string): boolean {
-  const next = following[0];
-  if (next === undefined || line[0] === "#" || isJapanese(line) || isJapanese(next)) return false;
+  const next = following[0] ?? "";
+  if (line[0] === "#" || isJapanese(line) || isJapanese(next)) return false;
   const isWide = line.length >= MIN_WIDTH;
   if (isWide && ENDS_MID_SENTENCE.test(line) && STARTS_MID_SENTENCE.test(next)) return true;
   if (!isSpeakable(line) || !isSpeakable(next)) return false;
@@ -56,32 +58,26 @@ function wrapsOn(line: string, following: string[], firstLine: string): boolean 
     const isCutShort = isWide && /^[a-z]+$/.test(lastWord) && markerLength(firstLine) === 0;
     return isCutShort && /^(?:[2-9]|\d\d+|[B-Z])\. /.test(next);
   }
-  if (DANGLING_WORDS.has(lastWord) && line !== lastWord) return true;
-  if (STARTS_LOWERCASE.test(next) && !endsSentence(line)) {
+  if (endsInDanglingWord(line) && line !== lastWord) return true;
+  if (startsLowercase(next) && !endsWithStop(line)) {
     return isWide || (!line.endsWith(":") && runsOnToAStop(following));
   }
   if (!isWide || !isFull(line, next, following)) return false;
   if (line !== firstLine) return true;
   if (isTitle(line)) return false;
-  const isAmidWraps = following.some((later) => STARTS_LOWERCASE.test(later));
-  return isAmidWraps || (!endsSentence(line) && /[.!?]/.test(next));
+  const isAmidWraps = following.some((later) => startsLowercase(later));
+  return isAmidWraps || (!endsWithStop(line) && /[.!?]/.test(next));
 }
 
 /** Its line breaks always end a sentence. */
 function isJapanese(line: string): boolean {
-  return hasJapanese(line) && languageOf(line) === "ja";
-}
-
-function endsSentence(line: string): boolean {
-  return ENDS_SENTENCE.test(line.slice(-4));
+  return hasJapanese(line) && !isMostlyEnglish(line);
 }
 
 /** Short lower-case lines are a list, unless they lead to the end of a sentence. */
 function runsOnToAStop(following: string[]): boolean {
-  const last = following.find(
-    (line) => !STARTS_LOWERCASE.test(line) || /[.!?](?: |$)|["”]$/.test(line),
-  );
-  return last !== undefined && STARTS_LOWERCASE.test(last);
+  const last = following.find((line) => !startsLowercase(line) || /[.!?](?: |$)|["”]$/.test(line));
+  return last !== undefined && startsLowercase(last);
 }
 
 /** Whether the next word would have made the line about as long as its neighbours. */

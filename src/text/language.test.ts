@@ -13,6 +13,9 @@ test.each([
   ["The word 寿司 means a dish of rice. OK.", "en en", "en"],
   ["Good Morning. おはよう。", "en ja", "mixed"],
   ["終わり。\n\nResults\n\nSales rose in May.", "ja en en", "mixed"],
+  ["挨拶する。\nHello.\n返事を待つ。", "ja en ja", "mixed"],
+  ["本を読む。\nThe Silent Sea\n面白い。", "ja en ja", "mixed"],
+  ["We reached 横浜.", "en", "en"],
   ["12345", "en", "en"],
 ])("%j is %s", (raw, languages, itemLanguage) => {
   const sentences = read(raw);

@@ -1,11 +1,14 @@
 import type { Language } from "@/src/data/model";
+import { endsWithStop, isKanaOrKanjiAt } from "@/src/text/characters";
 
 /** Kana, kanji, Japanese punctuation, and full- and half-width forms. */
 const JAPANESE = /[\u3001-\u30ff\u3400-\u9fff\uf900-\ufaff\uff01-\uff9f\ud840-\ud87f]/;
 /** In Japanese punctuation or hiragana. */
 const ENDS_AS_JAPANESE = /[、-ゟ！？）．]$/;
-const SECOND_WORD = / [A-Za-z]/;
-const ENDS_WITH_STOP = /[.!?]["'”’)]?$/;
+/** Two words, or one that is no acronym and has a Western full stop: "Hello." */
+const SHORT_SENTENCE = / [A-Za-z]|^["“]?[A-Z][a-z]{2,}\./;
+/** "The Silent Sea", "Lord of the Tides"; but not a product's name. */
+const TITLE = /^(?:The|An?|How|Why|What) [A-Za-z]+ [A-Za-z]| [a-z]+ the [A-Za-z]/;
 
 export function hasJapanese(text: string): boolean {
   return JAPANESE.test(text);
@@ -13,8 +16,9 @@ export function hasJapanese(text: string): boolean {
 
 /** Unknown when the text is too slight to tell. */
 export function languageOf(text: string): Language | undefined {
-  if (hasJapanese(text)) return onlyQuotesJapanese(text) ? "en" : "ja";
-  return isEnglishPhrase(text) ? "en" : undefined;
+  if (isKanaOrKanjiAt(text, 0) && !text.includes(" ")) return "ja";
+  if (!hasJapanese(text)) return isEnglishPhrase(text) ? "en" : undefined;
+  return isMostlyEnglish(text) && !ENDS_AS_JAPANESE.test(text) ? "en" : "ja";
 }
 
 /** A slight sentence is English next to English, and otherwise follows its neighbours. */
@@ -23,15 +27,16 @@ export function languageBetween(previous?: Language, next?: Language): Language 
 }
 
 /** A Japanese voice can read Latin words, but not the reverse, so the doubt goes to Japanese. */
-function onlyQuotesJapanese(text: string): boolean {
-  if (!text.includes(" ") || ENDS_AS_JAPANESE.test(text)) return false;
-  if (countUpTo(2, / [a-z]/g, text) < 2) return false;
+export function isMostlyEnglish(text: string): boolean {
+  if (!text.includes(" ")) return false;
+  const leastWords = endsWithStop(text) ? 1 : 2;
+  if (countUpTo(leastWords, / [a-z]/g, text) < leastWords) return false;
   return text.length > 4 * (text.split(JAPANESE).length - 1);
 }
 
-/** More than a name or an "OK": a short sentence, or a longer run of words. */
+/** More than a name or an "OK": a short sentence, a title, or a longer run of words. */
 function isEnglishPhrase(text: string): boolean {
-  if (SECOND_WORD.test(text) && ENDS_WITH_STOP.test(text)) return true;
+  if ((SHORT_SENTENCE.test(text) && endsWithStop(text)) || TITLE.test(text)) return true;
   return countUpTo(3, / [a-z]/g, text) === 3 || countUpTo(5, / [A-Za-z]/g, text) === 5;
 }
 

@@ -1,3 +1,4 @@
+import { isKanaOrKanjiAt } from "@/src/text/characters";
 import { SENTENCE_OPENERS } from "@/src/text/englishWords";
 
 export const BULLETS = "•◦‣⁃▪●■・";
@@ -7,17 +8,18 @@ const MARKER = new RegExp(
   `^(?:([${BULLETS}])\\s?|[-*+–]\\s|#{1,6} )?` +
     "(?:(\\(?)(\\d{1,3}(?:\\.\\d{1,2}){0,3}|[A-Za-z]|[ivx]{2,4}|[IVX]{2,4})(\\.\\)|[.)])\\s|[0-9０-９]{1,3}．)?",
 );
-const STARTS_WITH_WORD = /^(?:[A-Z]?[a-z]+[ ,]|I |[ぁ-ヶ一-鿿「"“…])/;
+const STARTS_WITH_WORD = /^(?:[「"“…]|[A-Z]?[a-z]+[ ,]|I )/;
 const FIRST_ITEM = /: [1a](?:\.\)|[.)]) [A-Z]/;
 
 /** The length of the marker that `text` starts with, or 0. */
 export function markerLength(text: string): number {
-  return STARTS_WITH_WORD.test(text) ? 0 : (MARKER.exec(text)?.[0].length ?? 0);
+  if (isKanaOrKanjiAt(text, 0) || STARTS_WITH_WORD.test(text)) return 0;
+  return MARKER.exec(text)?.[0].length ?? 0;
 }
 
-/** Where a list starts after a colon on the same line, or -1. */
+/** Where a list starts after a colon on the same line, or 0. */
 export function firstItemStart(text: string): number {
-  return FIRST_ITEM.test(text) ? text.search(FIRST_ITEM) + 1 : -1;
+  return text.search(FIRST_ITEM) + 1;
 }
 
 /** Where the item that `text` starts with is followed by the next on the same line, or -1. */

@@ -5,7 +5,7 @@ import { MAX_CHARS, MAX_SENTENCE_CHARS, tooLongError } from "@/src/text/limits";
 import type { Paragraph, Reading } from "@/src/text/paragraph";
 import { Readings } from "@/src/text/readings";
 import { NOTE, sentenceEnd } from "@/src/text/sentenceEnd";
-import { spokenForm } from "@/src/text/spokenForm";
+import { hasMarkup, spokenForm } from "@/src/text/spokenForm";
 
 /** Every rule sees only this much at a time, which keeps any input linear and each step short. */
 const VIEW_CHARS = MAX_SENTENCE_CHARS + 80;
@@ -33,6 +33,7 @@ export function* piecesOf(paragraphs: Iterable<Paragraph>): Generator<Piece, und
     const { length } = paragraph.text;
     if (offset + length > MAX_CHARS) throw tooLongError();
     const allReadings = new Readings(paragraph);
+    const isMarkedUp = hasMarkup(paragraph.text);
     let start = 0;
     while (start < length) {
       const untrimmed = paragraph.text.slice(start, start + VIEW_CHARS);
@@ -40,8 +41,8 @@ export function* piecesOf(paragraphs: Iterable<Paragraph>): Generator<Piece, und
       start += untrimmed.length - view.length;
       if (untrimmed.length - view.length > MAX_GAP || view === "") continue;
       const readings = allReadings.within(start, start + view.length);
-      const text = view.slice(0, pieceLength(view, start, readings)).trimEnd();
-      const spoken = spokenForm(text, start, readings);
+      const text = firstSentence(view, start, readings, allReadings.hasNotes);
+      const spoken = spokenForm(text, start, readings, isMarkedUp);
       const language = languageOf(spoken);
       yield { text, spoken, language, startsParagraph: start === 0, charStart: offset + start };
       start += text.length;
@@ -50,15 +51,25 @@ export function* piecesOf(paragraphs: Iterable<Paragraph>): Generator<Piece, und
   }
 }
 
-function pieceLength(view: string, start: number, readings: readonly Reading[]): number {
-  const masked = readings.length === 0 ? view : maskNotes(view, start, readings);
+function firstSentence(
+  view: string,
+  start: number,
+  readings: readonly Reading[],
+  hasNotes: boolean,
+): string {
+  const masked = hasNotes ? maskNotes(view, start, readings) : view;
   const natural = sentenceEnd(masked);
-  const length = natural <= MAX_SENTENCE_CHARS ? natural : forcedEnd(masked);
-  if (readings.length === 0) return length;
-  const cut = readings.find((reading) => reading.end > start + length);
-  if (cut === undefined || cut.start >= start + length) return length;
-  if (cut.end - start <= MAX_SENTENCE_CHARS) return cut.end - start;
-  return cut.start > start ? cut.start - start : length;
+  const end = start + (natural <= MAX_SENTENCE_CHARS ? natural : forcedEnd(masked));
+  const uncut = readings.length === 0 ? end : outsideReadings(start, end, readings);
+  return view.slice(0, uncut - start).trimEnd();
+}
+
+/** Moves an end that falls within a reading: past it if that fits, else before it. */
+function outsideReadings(start: number, end: number, readings: readonly Reading[]): number {
+  const cut = readings.find((reading) => reading.end > end);
+  if (cut === undefined || cut.start >= end) return end;
+  if (cut.end - start <= MAX_SENTENCE_CHARS) return cut.end;
+  return cut.start > start ? cut.start : end;
 }
 
 function forcedEnd(view: string): number {

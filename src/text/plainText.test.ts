@@ -25,6 +25,7 @@ test.each([
   ["a wrap after a title", "We asked Mr.\nHale."],
   ["a wrap before a number", "The whole story of the wreck is told on page\n12. Then it moves on."],
   ["a wrap at a quoted word", "The cook had promised all of us a plate of 寿司\nfor lunch."],
+  ["a wrap at a word in kana", "The cook had taught all of us to say ありがとう\nbefore lunch."],
   ["a narrow column", "It was a long\nwait for\nnothing much."],
 ])("%s is joined", (_, raw) => {
   expect(texts(raw)).toEqual([raw.replaceAll("\n", " ")]);
@@ -33,6 +34,23 @@ test.each([
 test("a word wrapped at its hyphen gets no space", () => {
   expect(texts("The captain of the ferry was a well-\nknown man.")).toEqual([
     "The captain of the ferry was a well-known man.",
+  ]);
+});
+
+test("a word broken before its ending is mended", () => {
+  expect(texts("The captain of the ferry was consider-\ning it.")).toEqual([
+    "The captain of the ferry was considering it.",
+  ]);
+});
+
+test("the quoted lines of an e-mail are joined among themselves", () => {
+  const raw =
+    ">> Is it far?\n> The ferry leaves a little after noon and\n> takes an hour, or\nso I heard.\n>5 is more.";
+  expect(texts(raw)).toEqual([
+    "Is it far?",
+    "The ferry leaves a little after noon and takes an hour, or",
+    "so I heard.",
+    ">5 is more.",
   ]);
 });
 

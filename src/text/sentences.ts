@@ -14,20 +14,24 @@ const MAX_WAITING = 50;
  */
 export function* sentencesOf(paragraphs: Iterable<Paragraph>): Iterable<Sentence> {
   const pieces = piecesOf(paragraphs);
-  const waiting: Piece[] = [];
+  let waiting: Piece[] = [];
   let last: Sentence | undefined;
   for (;;) {
     const next = pieces.next().value;
-    if (next === undefined || next.language !== undefined || waiting.length === MAX_WAITING) {
-      for (let piece = waiting.shift(); piece !== undefined; piece = waiting.shift()) {
-        const language = piece.language ?? languageBetween(last?.language, next?.language);
-        const charEnd = (waiting[0] ?? next)?.charStart ?? piece.charStart + piece.text.length;
-        last = placeAfter(last, piece, language, charEnd);
-        yield last;
-      }
+    if (next !== undefined && next.language === undefined && waiting.length < MAX_WAITING) {
+      waiting.push(next);
+      continue;
+    }
+    // Indexed, because `shift` and iterators are slow without a JIT.
+    for (let i = 0; i < waiting.length; i++) {
+      const piece = waiting[i] as Piece;
+      const following = i + 1 < waiting.length ? waiting[i + 1] : next;
+      const language = piece.language ?? languageBetween(last?.language, next?.language);
+      last = placeAfter(last, piece, language, following);
+      yield last;
     }
     if (next === undefined) break;
-    waiting.push(next);
+    waiting = [next];
   }
   if (last === undefined) throw new UserError("There is no text to read.");
 }
@@ -37,8 +41,9 @@ function placeAfter(
   previous: Sentence | undefined,
   { text, spoken, startsParagraph, charStart }: Piece,
   language: Language,
-  charEnd: number,
+  following: Piece | undefined,
 ): Sentence {
+  const charEnd = following?.charStart ?? charStart + text.length;
   const index = previous === undefined ? 0 : previous.index + 1;
   const tickStart = previous?.tickEnd ?? 0;
   const tickEnd = tickStart + (charEnd - charStart) * TICKS_PER_CHAR[language];

@@ -15,6 +15,13 @@ test.each([
   ],
   ["See https://example.org/wiki/Tide_(band).", "See example.org."],
   ["詳細はhttps://example.jp/a?b=1を見る。", "詳細はexample.jpを見る。"],
+  ["See HTTPS://EXAMPLE.COM/A or example.org/a?b=1 now.", "See EXAMPLE.COM or example.org now."],
+  ["See https://example.org/wiki/満潮 now.", "See example.org now."],
+  ["潮は変わる（注1）が、船は待つ※2。", "潮は変わるが、船は待つ。"],
+  ["Some say so.[who?]", "Some say so."],
+  ["It was _very_ *cold*, said `log`.", "It was very cold, said log."],
+  ["━━━ お知らせ ━━━", "お知らせ"],
+  ["◆お知らせ", "お知らせ"],
   ["• Mend the nets", "Mend the nets"],
   ["## Results", "Results"],
   ["*** START ***", "START"],
@@ -26,6 +33,8 @@ test.each([
 test.each([
   "She said it’s fine.",
   "In [1990] “[t]he sea” rose [sic] by a[0].",
+  "Set tide_height to 2*3 or 2 * 4.",
+  "注2を見る。",
   "-5 degrees is cold.",
   "Type <b>bold</b> and '); DROP TABLE item; -- here.",
 ])("%s is said as it stands", (raw) => {

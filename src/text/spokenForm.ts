@@ -1,25 +1,38 @@
-import { isSpeakable } from "@/src/text/characters";
+import { isKanaOrKanjiAt, isSpeakable } from "@/src/text/characters";
 import { BULLETS } from "@/src/text/listMarkers";
 import type { Reading } from "@/src/text/paragraph";
 
-const BULLET = new RegExp(`^(?:[${BULLETS}ー]+|[-*+–>]\\s|#{1,6} )`);
-/** A ruled line, or the stars of bold type. */
-const RULE = /[-=_*~#]{3,}|\*\*/;
+const BULLET = new RegExp(`^(?:[${BULLETS}◆◇★☆▼▶►※ー]+|[-*+–>]\\s|#{1,6} )`);
+const RULE = /[-=_*~#＊＝＿─━═]{3,}/;
+/** The marks around *stressed*, _slanted_ or `typed` words, and a row of stars; not 2*3 or a_name. */
+const EMPHASIS = /(?<!\w)[*_`]+(?=\S)|(?<=\S)[*_`]+(?!\w)|\*(?: \*){2,}/g;
+const EMPHASIS_MARK = /[*_`]/;
 /** The usual sentence, which is plainly speakable and has no bullet. */
-const STARTS_WITH_WORD = /^["“「…]{0,3}[A-Za-zぁ-んァ-ヶ一-鿿]/;
+const STARTS_WITH_WORD = /^["“「…―]{0,5}[A-Za-zぁ-ヶ一-鿿]/;
+
+export function hasMarkup(text: string): boolean {
+  return RULE.test(text) || EMPHASIS_MARK.test(text);
+}
 
 /** What the voice gets for the sentence at `start` of its paragraph; "" if it is passed over. */
-export function spokenForm(text: string, start: number, readings: readonly Reading[]): string {
-  const read = readings.length === 0 ? text : applyReadings(text, start, readings).trim();
-  if (STARTS_WITH_WORD.test(read) && !RULE.test(read)) return read;
-  const said = read.replace(BULLET, "").split(RULE).join(" ").trim();
+export function spokenForm(
+  text: string,
+  start: number,
+  readings: readonly Reading[],
+  mayHaveMarkup: boolean,
+): string {
+  let said = readings.length === 0 ? text : applyReadings(text, start, readings).trim();
+  if (mayHaveMarkup) said = said.split(RULE).join(" ").replace(EMPHASIS, "").trim();
+  if (isKanaOrKanjiAt(said, 0) || STARTS_WITH_WORD.test(said)) return said;
+  said = said.replace(BULLET, "").trim();
   return isSpeakable(said) ? said : "";
 }
 
 function applyReadings(text: string, start: number, readings: readonly Reading[]): string {
   let said = "";
   let position = 0;
-  for (const reading of readings) {
+  for (let i = 0; i < readings.length; i++) {
+    const reading = readings[i] as Reading;
     if (reading.start >= start + text.length) break;
     // One that began in an earlier sentence was said there.
     if (reading.start >= start)

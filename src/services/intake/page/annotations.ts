@@ -1,4 +1,5 @@
 import { type Tag, textOf } from "@/src/services/intake/page/tag";
+import { isSpeakable } from "@/src/text/characters";
 
 /** Shown text, and what the voice says instead, if that differs. */
 export interface Annotated {
@@ -7,16 +8,20 @@ export interface Annotated {
 }
 
 const NOTE_MARK =
-  /^[[(（［]?((?:\d{1,3}(?:[,–-] ?\d{1,3})*)|[a-z*†‡]|(?:note |注釈? ?|※|\*)\d{1,3})[\])）］]?$/;
+  /^[[(（［]?((?:\d{1,3}(?: ?[,;–-] ?\d{1,3})*)|[a-z]|[ivx]{2,4}|[*†‡※]{1,3}|(?:(?:[Ff]oot)?note |注釈? ?|※|\*)\d{1,3})[\])）］]?$/;
+/** A link to a heading itself, or back from a note. */
+const JUMP_SIGN = /^[#¶§↩↑^]\ufe0e?$/;
+const MAX_PARTS = 15;
 const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 
 /** What ruby, a note mark or an exponent stands for. Null for any other tag. */
 export function annotationOf(tag: Tag): Annotated[] | null {
-  if (tag.name === "ruby") return rubyOf(tag, [{ shown: "" }]).map(withoutEmphasisDots);
+  if (tag.name === "ruby") return rubyOf(tag, [{ shown: "" }]).map(rubyPair);
   const isJump = tag.name === "a" && tag.attributes.href?.includes("#") === true;
   if ((tag.name !== "sup" && !isJump) || !isSmall(tag, 3)) return null;
   const raw = textOf(tag);
   const text = raw.trim();
+  if (isJump && JUMP_SIGN.test(text)) return [];
   const label = NOTE_MARK.exec(text)?.[1];
   if (label !== undefined && isNoteMark(tag, text)) {
     // In square brackets, a mark cannot be taken for part of the word or number before it.
@@ -26,11 +31,12 @@ export function annotationOf(tag: Tag): Annotated[] | null {
   return [{ shown: raw.replace(/[-−\d]/g, (sign) => SUPERSCRIPT_DIGITS[Number(sign)] ?? "⁻") }];
 }
 
-/** "2" alone may be an exponent or a link to a section; both at once, or in brackets, it is a note. */
+/** "2" may be an exponent or a link to a section. Both at once, "[2]" and a raised "2)" are notes. */
 function isNoteMark(tag: Tag, text: string): boolean {
   const { role = "", class: classes = "" } = tag.attributes;
   return (
     /^[[［※*†‡]/.test(text) ||
+    (tag.name === "sup" && /\d[)）,–]/.test(text)) ||
     /noteref|footnote/.test(role + classes) ||
     contains(tag, tag.name === "sup" ? "a" : "sup")
   );
@@ -39,7 +45,7 @@ function isNoteMark(tag: Tag, text: string): boolean {
 function isSmall({ children }: Tag, levels: number): boolean {
   return (
     levels > 0 &&
-    children.length <= 5 &&
+    children.length <= MAX_PARTS &&
     children.every((child) => typeof child === "string" || isSmall(child, levels - 1))
   );
 }
@@ -60,14 +66,17 @@ function rubyOf(tag: Tag, pairs: Annotated[]): Annotated[] {
       else pairs.push({ shown: child });
     } else if (child.name === "rt") {
       pair.spoken = (pair.spoken ?? "") + textOf(child).trim();
-    } else {
+    } else if (child.name === "ruby") {
+      // The outer reading, or else the first of two, is the one that is said.
+      pair.shown += textOf(child);
+    } else if (child.name !== "rtc" || pair.spoken === undefined) {
       rubyOf(child, pairs);
     }
   }
   return pairs;
 }
 
-/** Ruby of dots only stresses a word. */
-function withoutEmphasisDots({ shown, spoken = "" }: Annotated): Annotated {
-  return /[\p{L}\p{N}]/u.test(spoken) ? { shown, spoken } : { shown };
+/** Ruby of dots only stresses a word. A rare character may be a picture, for which 〓 stands. */
+function rubyPair({ shown, spoken = "" }: Annotated): Annotated {
+  return isSpeakable(spoken) ? { shown: shown || "〓", spoken } : { shown };
 }

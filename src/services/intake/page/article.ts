@@ -24,10 +24,20 @@ export function articleOf(page: Block): ArticleLine[] {
   if (skeleton.runs.length > MAX_SCORED_RUNS) return skeleton.runs.flat();
   const content = new Readability(skeleton.document, READABILITY_OPTIONS).parse()?.content;
   const lines = content ? skeleton.linesIn(content) : [];
+  if (!isMarked(scope, "article")) return lines;
   // Of an article that is laid out in several columns or chunks, Readability may take just one.
-  const isPartial =
-    isMarked(scope, "article") && charsOf(lines) < scope.clearChars * LEAST_SHARE_OF_ARTICLE;
-  return isPartial ? skeleton.runs.flat() : lines;
+  if (charsOf(lines) < scope.clearChars * LEAST_SHARE_OF_ARTICLE) return skeleton.runs.flat();
+  return withInnerProse(lines, skeleton.runs.flat());
+}
+
+/** Beside the block that it likes best, Readability drops headings, lists and short paragraphs. */
+function withInnerProse(chosen: ArticleLine[], all: ArticleLine[]): ArticleLine[] {
+  const kept = new Set(chosen);
+  const first = all.findIndex((line) => kept.has(line));
+  const last = all.map((line) => kept.has(line)).lastIndexOf(true);
+  return all
+    .slice(first, last + 1)
+    .filter((line) => kept.has(line) || (line.linkChars === 0 && line.suspect === null));
 }
 
 /** The innermost block that the page marks as its content, if it holds more prose than `least`. */

@@ -4,7 +4,7 @@ const UNREAD_TAGS = new Set(
   `annotation audio button canvas datalist dialog iframe input link meta noembed noframes noscript
   object rp script select source style svg template textarea title video`.split(/\s+/),
 );
-const FURNITURE_TAGS = new Set(["aside", "figcaption", "footer", "nav"]);
+const FURNITURE_TAGS = new Set(["aside", "figcaption", "footer", "label", "nav"]);
 const FURNITURE_ROLES = /^(?:navigation|complementary|contentinfo|banner|menu|search|dialog|alert)/;
 
 /** Words that sites of every kind use in class names for what surrounds an article. */
@@ -23,6 +23,8 @@ const STATE_CLASSES = /(?:^|\s)(?:has|with|no|is|tag|category|hljs)[-_]\S+/g;
 const ANCHOR_TAGS = /^(?:a|h\d|section|span)$/;
 const ORNAMENT_CLASSES = /editsection|noprint|headerlink|material-(?:icons|symbols)/;
 const LINK_HINT_CLASSES = /sr-only|screen-reader|visually-?hidden/;
+/** Unless another class shows it on wider screens: "hidden md:block", "d-none d-md-block". */
+const HIDING_CLASS = /^(?!.*(?::|d-\w\w-))(?:.* )?(?:hidden|d-none)(?: |$)/;
 const HIDING_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 
 /** Code, controls, media and what the page hides. */
@@ -41,6 +43,8 @@ export function isOrnament({ attributes }: Tag, isLink: boolean): boolean {
   const classes = attributes.class ?? "";
   return (
     attributes["aria-hidden"] === "true" ||
+    attributes.role === "tooltip" ||
+    HIDING_CLASS.test(classes) ||
     ORNAMENT_CLASSES.test(classes) ||
     (isLink && LINK_HINT_CLASSES.test(classes))
   );
@@ -53,6 +57,7 @@ export function looksLikeFurniture(tag: Tag): boolean {
   if (attributes.role !== undefined && FURNITURE_ROLES.test(attributes.role)) return true;
   const names = namesOf(tag);
   if (names === "") return false;
+  if (HIDING_CLASS.test(names)) return true;
   const hyphenated = names.replace(/[a-z](?=[A-Z])/g, "$&-").toLowerCase();
   return FURNITURE_NAMES.test(hyphenated.replace(STATE_CLASSES, ""));
 }

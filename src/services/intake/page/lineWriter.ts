@@ -1,3 +1,7 @@
+import { withoutEditorsNotes } from "@/src/text/aozora";
+import { startsLowercase, withoutInvisibles } from "@/src/text/characters";
+import { endsInDanglingWord } from "@/src/text/englishWords";
+import { hasJapanese } from "@/src/text/language";
 import type { Paragraph, Reading } from "@/src/text/paragraph";
 
 /** A paragraph of a page, with how much of it is in links and in tags that look like furniture. */
@@ -13,10 +17,7 @@ export interface Setting {
   isFurniture: boolean;
 }
 
-/** Soft hyphens, zero-width marks, and typesetters' notes in Japanese books. */
-const NOT_TEXT = /[\u00ad\u200b\u2060\ufeff]|※?［＃[^［］]*］/g;
 const UNTIDY_SPACE = /[^\S ]\s*| \s+/g;
-const JAPANESE = /[\u3001-\u9fff\uff01-\uff9f]/;
 
 /** Gathers pieces of text into lines, with white space collapsed as a browser shows it. */
 export class LineWriter {
@@ -25,21 +26,20 @@ export class LineWriter {
   private readings: Reading[] = [];
   private linkChars = 0;
   private furnitureChars = 0;
-  private lastCharacter = "";
+  private lastWords = "";
   /** The white space since the last word. */
   private gap = "";
   private breaks = 0;
 
   write(raw: string, setting: Setting, spoken?: string): void {
-    const piece = raw.replace(NOT_TEXT, "");
+    const piece = withoutEditorsNotes(withoutInvisibles(raw));
     const words = piece.trim();
     const wordsStart = words === "" ? piece.length : piece.indexOf(words.charAt(0));
     this.gap += piece.slice(0, wordsStart);
     if (words === "") return;
-    // After one <br>, a line that goes on in lower case was only wrapped.
-    if (this.breaks > 1 || (this.breaks === 1 && !/^[a-z]/.test(words))) this.endLine();
+    if (this.breaks > 0 && !this.wasOnlyWrapped(words)) this.endLine();
     if (this.text !== "" && this.gap !== "")
-      this.text += collapse(this.gap, this.lastCharacter, words.charAt(0));
+      this.text += collapse(this.gap, this.lastWords.slice(-1), words.charAt(0));
     const shown = words.replace(UNTIDY_SPACE, (gap, at: number) =>
       collapse(gap, words.charAt(at - 1), words.charAt(at + gap.length)),
     );
@@ -48,7 +48,7 @@ export class LineWriter {
     if (setting.isLink) this.linkChars += shown.length;
     if (setting.isFurniture) this.furnitureChars += shown.length;
     this.text += shown;
-    this.lastCharacter = words.slice(-1);
+    this.lastWords = words;
     this.gap = piece.slice(wordsStart + words.length);
     this.breaks = 0;
   }
@@ -64,6 +64,10 @@ export class LineWriter {
     return this.lines.splice(0);
   }
 
+  private wasOnlyWrapped(nextWords: string): boolean {
+    return this.breaks === 1 && (startsLowercase(nextWords) || endsInDanglingWord(this.lastWords));
+  }
+
   private endLine(): void {
     const { text, readings, linkChars, furnitureChars } = this;
     if (text === "") return;
@@ -77,5 +81,5 @@ export class LineWriter {
 
 /** Japanese has no spaces, so a wrap in the page's source leaves none. */
 function collapse(gap: string, before: string, after: string): string {
-  return gap.includes("\n") && JAPANESE.test(before) && JAPANESE.test(after) ? "" : " ";
+  return gap.includes("\n") && hasJapanese(before) && hasJapanese(after) ? "" : " ";
 }

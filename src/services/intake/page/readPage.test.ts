@@ -26,6 +26,13 @@ describe("paragraphs", () => {
       "<p>Nets out<br>Ropes in, and<br>then home<br><br>at last</p>",
       ["Nets out", "Ropes in, and then home", "at last"],
     ],
+    ["<p>We sailed to the<br>Isle of Man.</p>", ["We sailed to the Isle of Man."]],
+    ['<h2>Re\0sults\u200e <a href="#results">¶</a></h2>', ["Results"]],
+    [
+      '<p>You will need these:<ul><li><a href="/n">A net</a><li><a href="/r">A rope</a></ul>',
+      ["You will need these:", "A net", "A rope"],
+    ],
+    ['<ul><li><a href="/n">A net</a><li>A rope</ul>', ["A net", "A rope"]],
     ["<pre>npm install\nnpm test</pre>", ["npm install", "npm test"]],
     ["<p>港へ\n  行く。</p>", ["港へ行く。"]],
     [
@@ -61,6 +68,16 @@ describe("readings", () => {
     ],
     ["<p><ruby>漢<rt>かん</rt>字<rt>じ</rt>を</ruby>書く。</p>", "漢字を書く。", "かんじを書く。"],
     ["<p><ruby><rb>東京<rp>(<rt>とうきょう<rp>)</ruby>へ。</p>", "東京へ。", "とうきょうへ。"],
+    ["<p>It rose.<sup>1,2</sup></p>", "It rose.[1,2]", "It rose."],
+    ["<p>潮は満ちる<sup>3)</sup>。</p>", "潮は満ちる[3]。", "潮は満ちる。"],
+    ['<p>It rose<sup><a href="#n">iv</a></sup>.</p>', "It rose[iv].", "It rose."],
+    ["<p><ruby>港<rt>みなと</rt><rtc>port</rtc></ruby>へ。</p>", "港へ。", "みなとへ。"],
+    [
+      "<p><ruby><ruby>東<rt>とう</rt>南<rt>なん</rt></ruby><rt>たつみ</rt></ruby>へ。</p>",
+      "東南へ。",
+      "たつみへ。",
+    ],
+    ['<p><ruby><img src="rare.png"><rt>まぶた</rt></ruby>だ。</p>', "〓だ。", "まぶただ。"],
     ["<p><ruby>本当<rt>・・</rt></ruby>だ。</p>", "本当だ。", "本当だ。"],
   ])("%s", (fragment, text, spoken) => {
     expect(middleOf(fragment)).toMatchObject([{ text, spoken }]);
@@ -71,6 +88,8 @@ describe("what is not the article", () => {
   test.each([
     '<script>document.write("<p>No.</p>")</SCRIPT><style>p{}</style><!-- <p>No. -->',
     '<p hidden>No.</p><p style="display: none">No.</p><button>No</button>',
+    '<p class="hidden">No.</p><form><label>Your name</label><input></form>',
+    '<p><a href="/a">Is the ferry late?</a></p><p><a href="/b">Who owns the quay?</a></p>',
     '<nav><a href="/">Home</a></nav><aside>Buy now.</aside><div class="adSlot">Buy now.</div>',
     '<figure><img src="a.jpg" alt="A boat"><figcaption>A boat at dawn.</figcaption></figure>',
     '<p><img src="a.jpg"><span class="photo-caption">A boat at dawn.</span></p>',
@@ -95,6 +114,16 @@ describe("what is not the article", () => {
       '<p>Sailors subscribe to <a href="/t">tide tables</a> each year.</p>',
       "Sailors subscribe to tide tables each year.",
     ],
+    ['<p class="hidden md:block">We sail.</p>', "We sail."],
+    [
+      '<p>See <a href="/r">the full report on the harbour dues</a></p>',
+      "See the full report on the harbour dues",
+    ],
+    [
+      '<p>“<a href="/r">The harbour will close for the winter</a>.”</p>',
+      "“The harbour will close for the winter.”",
+    ],
+    ["<p>The sign said all rights reserved.</p>", "The sign said all rights reserved."],
     ["<figure><blockquote>We sail.</blockquote></figure>", "We sail."],
   ])("%s only looks like it, and stays", (fragment, text) => {
     expect(textsOf(articlePage(fragment))).toEqual([OPENING, text, CLOSING]);
@@ -123,6 +152,20 @@ describe("finding the article", () => {
       `<section><div><div>${BODY.repeat(count)}</div><hr><p>…</p></div></section>`;
     const texts = textsOf(`<article>${chunk(12)}${chunk(3)}${chunk(3)}</article>`);
     expect(texts.filter((text) => text === OPENING)).toHaveLength(18);
+  });
+
+  test("with the short parts around its largest block", () => {
+    const fragment = `<h2>Results</h2><ul><li>One net</ul><blockquote><p>${OPENING.repeat(4)}</blockquote>`;
+    expect(textsOf(articlePage(fragment)).slice(1, 3)).toEqual(["Results", "One net"]);
+  });
+
+  test("when it is shorter than the menu above it", () => {
+    const menu = '<div><a href="/">Home</a> <a href="/a">About the harbour</a></div>';
+    expect(textsOf(`${menu}<p>Closed today.</p>`)).toEqual(["Closed today."]);
+  });
+
+  test("under a line that names a year, but no date", () => {
+    expect(textsOf(`<p>Plans for 2030</p>${BODY}`)).toEqual(["Plans for 2030", OPENING, CLOSING]);
   });
 
   test("of a book's length", () => {

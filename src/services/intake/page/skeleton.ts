@@ -6,7 +6,7 @@ import type { Block } from "@/src/services/intake/page/outline";
 
 /** Where on the page a line stands. */
 interface Position {
-  role: "heading" | "cell" | "text";
+  role: "heading" | "cell" | "item" | "text";
   /** The nearest block around it that looks like furniture, but was too large to drop unseen. */
   suspect: Block | null;
 }
@@ -77,7 +77,9 @@ export class Skeleton {
 
   private addRun(element: Element, lines: Line[], position: Position): void {
     element.setAttribute(RUN_ATTRIBUTE, String(this.runs.length));
-    this.runs.push(lines.map((line) => ({ ...line, ...position })));
+    // A cell of several lines lays out the page, and holds no single datum.
+    const role = position.role === "cell" && lines.length > 1 ? "text" : position.role;
+    this.runs.push(lines.map((line) => ({ ...line, ...position, role })));
     // Readability scores by commas but misses Japanese ones. Of links it needs only the length.
     const text = lines
       .map((line) => line.paragraph.text)
@@ -92,5 +94,6 @@ export class Skeleton {
 
 function roleOf(tagName: string): Position["role"] | null {
   if (/^h\d$/.test(tagName)) return "heading";
+  if (tagName === "li") return "item";
   return tagName === "td" || tagName === "th" ? "cell" : null;
 }

@@ -1,5 +1,6 @@
 import type { Block } from "@/src/services/intake/page/outline";
 import { type ArticleLine, charsOf } from "@/src/services/intake/page/skeleton";
+import { endsWithStop } from "@/src/text/characters";
 
 /** Looks at a whole article, and gives the test for one of its lines. */
 type Rule = (lines: ArticleLine[]) => (line: ArticleLine, index: number) => boolean;
@@ -7,21 +8,27 @@ type Rule = (lines: ArticleLine[]) => (line: ArticleLine, index: number) => bool
 const MAX_STOCK_PHRASE_CHARS = 200;
 const MAX_LABEL_CHARS = 30;
 const MAX_DATELINE_CHARS = 100;
+/** A menu may outweigh a short notice. */
+const MAX_MENU_CHARS = 200;
 /** The share of a line that makes it a link or a caption as a whole. */
 const MOST = 0.8;
 
-const SENTENCE_END = /[.!?。！？]["”’」』)）]?$/;
-const DATELINE = /^by |\d:\d\d|\b20\d\d\b| ago$/i;
+const DATELINE =
+  /^by |\d:\d\d|\b20\d\d[-/.年] ?\d|\d[-/.]20\d\d\b|\b(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)[a-z]*\W+(?:\d+[a-z]*\W+)?20\d\d\b| ago$/i;
 const LABEL =
-  /^[-–—([【 ]*(?:advert(?:isement)?s?|sponsored|share(?: this)?|subscribe|loading(?: content)?|(?:story |article )?continues?(?: reading)? below[a-z ]*|広告|スポンサード?リンク)[-–—)\]】:.… ]*$/i;
+  /^[-–—([【 ]*(?:advert(?:isement)?s?|sponsored|share(?: this)?|subscribe|loading(?: content)?|(?:story |article )?continues?(?: reading)? below[a-z ]*|(?:image|photo|slide) \d+ of \d+|印刷|シェア|ツイート|広告|スポンサード?リンク)[-–—)\]】:.… ]*$/i;
 const CREDIT =
-  /^(?:copyright )?©|^copyright \d|all rights reserved\.?$|\((?:image|photo|picture|credit)s?(?: credit)?:|^(?:image|photo)(?: credit| source)?:|\((?:AP Photo|[^()]*Getty Images)[^()]*\)$|無断転載禁止/i;
+  /^(?:copyright )?©|^copyright \d|(?:^|[.,|] ?)all rights reserved\.?$|\((?:image|photo|picture|credit)s?(?: credit)?:|^(?:image|photo)(?: credit| source)?:|\((?:AP Photo|[^()]*Getty Images)[^()]*\)$|無断転載禁止/i;
 const POINTER =
   /^\W*(?:related|(?:read|see) (?:more|also|next)|also read|more|read|watch)(?: \w+)?:|^[【■・]?(?:関連(?:記事|リンク|[:：】])|あわせて読みたい)/i;
 const APPEAL =
-  /click here|^(?:sign up|subscribe)\b|(?:sign up|subscribe) (?:for|to) (?:our|the .*newsletter)|^follow .* on (?:twitter|facebook|instagram|x\b)/i;
+  /click here|^(?:sign up|subscribe)(?: (?:to|for|now|here|today|and)\b|\W*$)|(?:sign up|subscribe) (?:for|to) (?:our|the .*newsletter)|^follow .* on (?:twitter|facebook|instagram|x\b)/i;
+/** "You will need:" */
+const INTRODUCTION = / \S+ \S+:$|[ぁ-ん][:：]$/;
+/** "See the full report", but not "Related: Ten Knots". */
+const OPENS_SENTENCE = /^[A-Z][a-z]* [a-z][^:]*$/;
 const LINK_LIST_LABEL =
-  /^\P{L}*(?:related|more |read (?:more|next)|don.t miss|you (?:may|might) also|see also|関連|あわせて読みたい)/iu;
+  /^\P{L}*(?:related|more\b|read (?:more|next)|don.t miss|you (?:may|might) also|see also|関連|あわせて読みたい)/iu;
 
 /** Drops what sites scatter through an article: captions, credits, links to other stories. */
 export function withoutStrayLines(article: ArticleLine[]): ArticleLine[] {
@@ -30,7 +37,9 @@ export function withoutStrayLines(article: ArticleLine[]): ArticleLine[] {
     const isStray = rule(lines);
     const rest = lines.filter((line, index) => !isStray(line, index));
     // A rule that would take most of the text is wrong about this page: it may be a list of links.
-    if (charsOf(rest) > charsOf(lines) / 2) lines = rest;
+    const taken = charsOf(lines) - charsOf(rest);
+    const leavesNotice = rest.some(({ paragraph }) => endsWithStop(paragraph.text));
+    if (taken < charsOf(rest) || (taken <= MAX_MENU_CHARS && leavesNotice)) lines = rest;
   }
   return lines;
 }
@@ -43,19 +52,53 @@ const smallSuspects: Rule = (lines) => {
   return ({ suspect }) => suspect !== null && (sizes.get(suspect) ?? 0) < small;
 };
 
-const linksAndCaptions: Rule = (lines) => (line, index) => {
-  const { text } = line.paragraph;
-  const next = lines[index + 1];
-  const isLabel = text.length <= MAX_LABEL_CHARS && LINK_LIST_LABEL.test(text);
-  return (
-    line.furnitureChars > text.length * MOST ||
-    isBareLink(line) ||
-    (isLabel && (next === undefined || isBareLink(next)))
-  );
+const linksAndCaptions: Rule = (lines) => {
+  const signposts = signpostsIn(lines);
+  return (line, index) => {
+    const { text } = line.paragraph;
+    const next = lines[index + 1];
+    return (
+      line.furnitureChars > text.length * MOST ||
+      signposts.has(line) ||
+      (isLinkListLabel(text) && (next === undefined || signposts.has(next)))
+    );
+  };
 };
 
-function isBareLink({ paragraph: { text }, linkChars, role }: ArticleLine): boolean {
-  return role === "text" && linkChars > text.length * MOST && !/[.!。]$/.test(text);
+/** Links to other pages, but for those that are part of the article's own words. */
+function signpostsIn(lines: ArticleLine[]): Set<ArticleLine> {
+  const signposts = new Set<ArticleLine>();
+  let isIntroduced = false;
+  lines.forEach((line, index) => {
+    if (!isLink(line)) isIntroduced = introducesList(line.paragraph.text);
+    else if (!isIntroduced && !readsAsProse(line, lines[index - 1], lines[index + 1]))
+      signposts.add(line);
+  });
+  return signposts;
+}
+
+function isLink({ paragraph: { text }, linkChars, role }: ArticleLine): boolean {
+  return (role === "text" || role === "item") && linkChars > text.length * MOST;
+}
+
+function isLinkListLabel(text: string): boolean {
+  return text.length <= MAX_LABEL_CHARS && LINK_LIST_LABEL.test(text);
+}
+
+function introducesList(text: string): boolean {
+  return (
+    INTRODUCTION.test(text.slice(-MAX_LABEL_CHARS)) && !POINTER.test(text) && !isLinkListLabel(text)
+  );
+}
+
+/** Other stories' headlines have no full stop, and mostly come in a row or under a label. */
+function readsAsProse(link: ArticleLine, previous?: ArticleLine, next?: ArticleLine): boolean {
+  const { text } = link.paragraph;
+  if (/[.!。]$/.test(text)) return true;
+  const neighbours = [previous, next].filter((line) => line !== undefined);
+  if (neighbours.some((line) => isLink(line) || isLinkListLabel(line.paragraph.text))) return false;
+  if (link.role === "item") return neighbours.some(({ role }) => role === "item");
+  return endsWithStop(text) || (link.linkChars < text.length && OPENS_SENTENCE.test(text));
 }
 
 const stockPhrases: Rule =
@@ -71,10 +114,10 @@ const stockPhrases: Rule =
 const datelines: Rule = (lines) => {
   const firstSentence = lines.findIndex(
     ({ paragraph: { text }, role }) =>
-      role !== "heading" && (SENTENCE_END.test(text) || text.length > MAX_DATELINE_CHARS),
+      role !== "heading" && (endsWithStop(text) || text.length > MAX_DATELINE_CHARS),
   );
   return ({ paragraph, role }, index) =>
-    index < firstSentence && role === "text" && DATELINE.test(paragraph.text);
+    index < firstSentence && role !== "heading" && role !== "cell" && DATELINE.test(paragraph.text);
 };
 
 /** Headings with nothing left under them. */
