@@ -4,6 +4,7 @@ import { countBacklog } from "@/src/storage/backlog";
 import { resetDatabase } from "@/test-support/database";
 import { JAPANESE, SHIFT_JIS } from "@/test-support/pages";
 import { damagedPdf, passwordPdf, scannedPdf, textPdf } from "@/test-support/pdfs";
+import { hooks } from "@/test-support/sqlite/nativeModule";
 import { storedText } from "@/test-support/storedText";
 
 import { pickAndAddFile } from "./addFile";
@@ -94,6 +95,16 @@ test.each([
   await expect(pickAndAddFile()).rejects.toThrow(message);
   expect((await countBacklog()).all).toBe(0);
   expect(filesLeft()).toEqual([ORIGINAL]);
+});
+
+test("a cancel while the text is being saved adds nothing", async () => {
+  choose("long.txt", "Tides vary. ".repeat(5000));
+  const controller = new AbortController();
+  hooks.beforeStatement = async (sql) => {
+    if (sql.includes("INSERT INTO stagedSentence")) controller.abort();
+  };
+  expect(await pickAndAddFile({ signal: controller.signal })).toBeNull();
+  expect((await countBacklog()).all).toBe(0);
 });
 
 test("cancelling the picker or the import adds nothing", async () => {

@@ -37,8 +37,11 @@ export async function pickAndAddFile(options: PdfOptions = {}): Promise<Item | n
   };
   try {
     const { title, paragraphs } = await readDocument(document, options);
-    if (options.signal?.aborted) return null;
-    return await addDocument({ ...source, title: title ?? source.title }, paragraphs);
+    return await addDocument(
+      { ...source, title: title ?? source.title },
+      paragraphs,
+      options.signal,
+    );
   } catch (error) {
     if (options.signal?.aborted) return null;
     if (!(error instanceof ScanError)) throw error;

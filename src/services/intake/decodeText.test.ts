@@ -24,7 +24,7 @@ test.each([
   expect(decodeText(bytesOf(bytes))).toBe(text);
 });
 
-test.each(["BMW sold more cars.", "ID3 tags name a song.", "MZ is a code."])(
+test.each(["BMW sold more cars.", "ID3 tags name a song.", "BMW’s cars sold."])(
   "%j is text, though it opens like a binary format",
   (text) => expect(decodeText(bytesOf(text))).toBe(text),
 );
@@ -33,6 +33,14 @@ test("an accent far into a long file still decides its encoding", () => {
   expect(decodeText(bytesOf("Plain words. ".repeat(30_000), WINDOWS_1252)).endsWith(ENGLISH)).toBe(
     true,
   );
+});
+
+test.each([
+  ["Shift_JIS", "938c8b9e"],
+  ["EUC-JP", "c5ecb5fe"],
+])("one word of %s amid English is recognised", (_, word) => {
+  const english = "The boats leave at eight. ".repeat(1000);
+  expect(decodeText(bytesOf(english, hex(word), " is far."))).toBe(`${english}東京 is far.`);
 });
 
 test("one damaged byte spoils one character", () => {

@@ -4,10 +4,10 @@ import {
   legacyHookDecode,
   TextDecoder,
 } from "@exodus/bytes/encoding.js";
+import { latin1fromString, latin1toString } from "@exodus/bytes/single-byte.js";
 import sniffHtmlEncoding from "html-encoding-sniffer";
 
 import { UserError } from "@/src/data/userError";
-import { MAX_CHARS } from "@/src/text/limits";
 
 /** Each encoding that Japanese and English text comes in: jschardet's name, then the decoder's. */
 const ENCODINGS: Record<string, string> = {
@@ -20,6 +20,10 @@ const ENCODINGS: Record<string, string> = {
   iso2022_jp_2: "iso-2022-jp",
   cp1252: "windows-1252",
 };
+
+/** Words of plain ASCII read the same in every encoding, and would outvote a few Japanese ones. */
+const PLAIN_WORDS = /(?<![^\t-\r ])[\t-\r -~]*(?![^\t-\r ])/g;
+const SAMPLE_BYTES = 16_384;
 
 /** Decodes by the byte order mark, else by `charset`, else by what the bytes look like. */
 export function decodeText(bytes: Uint8Array, charset = ""): string {
@@ -42,13 +46,13 @@ function detectEncoding(bytes: Uint8Array): string {
   globalThis.TextDecoder = TextDecoder;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- a megabyte, loaded if needed
   const { chardet } = require("jschardet") as typeof import("jschardet");
-  // Without these line feeds, a text that opens with "BMW" or "ID3" passes for a picture or a song.
-  const sample = new Uint8Array(2 + Math.min(bytes.length, 2 * MAX_CHARS)).fill(0x0a, 0, 2);
-  sample.set(bytes.subarray(0, sample.length - 2), 2);
+  const telling = latin1toString(bytes).replace(PLAIN_WORDS, "").slice(0, SAMPLE_BYTES);
+  // Without the line feeds, a text that opens with "BMW’s" passes for a picture. An empty sample
+  // is UTF-8, which the detector says without unpacking its models.
+  const sample = latin1fromString(telling && `\n\n${telling}`);
   const { encoding } = chardet.detect(sample, {
     includeEncodings: Object.keys(ENCODINGS),
     noMatchEncoding: "utf-8",
-    maxBytes: sample.length,
     compatNames: false,
   });
   const label = encoding === null ? undefined : ENCODINGS[encoding];

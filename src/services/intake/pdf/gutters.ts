@@ -1,4 +1,4 @@
-import { MIN_COLUMN_WIDTH, widthOf, type Piece } from "./line";
+import { MIN_COLUMN_WIDTH, widthOf, type Piece } from "@/src/services/intake/pdf/line";
 
 /** In letter heights. */
 const MIN_GUTTER = 0.7;

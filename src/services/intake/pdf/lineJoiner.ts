@@ -1,3 +1,4 @@
+import { WORD_ENDINGS } from "@/src/text/englishWords";
 import { hasJapanese } from "@/src/text/language";
 
 const WORD = "[a-zà-ÿ]+(?:-[a-zà-ÿ]+)*";
@@ -8,7 +9,6 @@ const SOFT_HYPHEN = "\u00ad";
 const HYPHENATED = /\S-$/;
 const COMPOUND_START =
   /^(?:self|well|ill|non|half|cross|high|low|long|short|full|all|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)$/;
-const SUFFIX = /^(?:e[dnr]|e?s|est|ing|ish|l?y|ness|less|ances?|lights?)$/;
 const OPEN_ADDRESS = /(?:https?:|www\.)\S*[-/=_:]$/;
 /** A shorter document can't show that it was set without hyphenation. */
 const ENOUGH_LINES = 100;
@@ -72,7 +72,7 @@ export class LineJoiner {
       return true;
     // "anti-American" and "PDF-based", but not "INTRO-DUCTION".
     if (/^[A-Z]/.test(tail) !== /[A-Z]$/.test(head)) return true;
-    if (SUFFIX.test(tail)) return false;
+    if (WORD_ENDINGS.has(tail) || tail.startsWith("light")) return false;
     if (COMPOUND_START.test(head.toLowerCase())) return true;
     const isWord = (word: string): boolean => word.length > 3 && this.has(word);
     return this.hyphenates ? isWord(head) && isWord(tail) : isWord(head) || isWord(tail);

@@ -1,5 +1,5 @@
-import type { Line } from "./line";
-import { bodySizeOf } from "./typography";
+import type { Line } from "@/src/services/intake/pdf/line";
+import { bodySizeOf } from "@/src/services/intake/pdf/typography";
 
 /** The lines at one height of a page, such as the left, middle and right of a footer. */
 interface Row {

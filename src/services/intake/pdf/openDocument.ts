@@ -8,7 +8,7 @@ import {
   type PDFDocumentLoadingTask,
 } from "@/node_modules/unpdf/dist/pdfjs.mjs";
 
-import japaneseCMaps from "./cmaps/japanese.json";
+import japaneseCMaps from "@/src/services/intake/pdf/cmaps/japanese.json";
 
 type Listener = (event: { data: object }) => void;
 

@@ -1,9 +1,8 @@
+import { tidyLine } from "@/src/services/intake/pdf/characters";
+import { inReadingOrder } from "@/src/services/intake/pdf/gutters";
+import { widthOf, type Line, type Piece } from "@/src/services/intake/pdf/line";
+import type { Run } from "@/src/services/intake/pdf/runs";
 import { hasJapanese } from "@/src/text/language";
-
-import { tidyLine } from "./characters";
-import { inReadingOrder } from "./gutters";
-import { widthOf, type Line, type Piece } from "./line";
-import type { Run } from "./runs";
 
 /** Gaps, in letter heights. */
 const WORD_GAP = 0.1;

@@ -1,12 +1,18 @@
-import { DANGLING_WORDS } from "@/src/text/englishWords";
+import { inColumn, isFull, type ColumnLine } from "@/src/services/intake/pdf/columns";
+import {
+  isSameSize,
+  MIN_COLUMN_WIDTH,
+  overlap,
+  widthOf,
+  type Line,
+} from "@/src/services/intake/pdf/line";
+import { LineJoiner } from "@/src/services/intake/pdf/lineJoiner";
+import { measureType, type Typography } from "@/src/services/intake/pdf/typography";
+import { endsWithStop, startsLowercase } from "@/src/text/characters";
+import { endsInDanglingWord } from "@/src/text/englishWords";
 import { hasJapanese } from "@/src/text/language";
 import { BULLETS, markerLength } from "@/src/text/listMarkers";
 import type { Paragraph } from "@/src/text/paragraph";
-
-import { isFull, measureColumns, type ColumnLine } from "./columns";
-import { isSameSize, MIN_COLUMN_WIDTH, overlap, widthOf, type Line } from "./line";
-import { LineJoiner } from "./lineJoiner";
-import { measureType, type Typography } from "./typography";
 
 /** A paragraph as it grows. */
 interface Block {
@@ -17,9 +23,9 @@ interface Block {
 
 /** How many footnotes, labels or cells may come between the halves of a sentence. */
 const MAX_INTERRUPTIONS = 100;
+const LINES_BETWEEN_PAUSES = 200;
 
-const ENDS_SENTENCE = /[.!?。．！？][\p{Pe}\p{Pf}"']*(?:\[[\d, –-]+\])?$|[」』]$/u;
-const STARTS_LOWERCASE = /^[“‘"'(]?[a-zà-ÿ]/;
+const ENDS_IN_NOTE_OR_QUOTE = /[.!?。．！？]["”’)]?\[[\d, –-]+\]$|[」』]$/;
 const PROSE = /[、。，．]|[.,;] |\.$| [a-z]+ [a-z]/;
 const NUMBERED =
   /^(?:[①-⑳※]|[(（][\d０-９]{1,2}[)）]|第[\d０-９一-龠]{1,4}[章節条]\s|\[\d+\] ?\p{Lu})/u;
@@ -32,13 +38,12 @@ function isListItem({ text }: Line): boolean {
 }
 
 function endsSentence({ text }: Line): boolean {
-  return ENDS_SENTENCE.test(text.slice(-20));
+  return endsWithStop(text) || ENDS_IN_NOTE_OR_QUOTE.test(text.slice(-20));
 }
 
 /** It stops where no heading or item would. */
 function dangles({ text }: Line): boolean {
-  const lastWord = text.slice(text.lastIndexOf(" ") + 1);
-  return /\p{L}[-\u00ad]$|[,、，]$/u.test(text.slice(-2)) || DANGLING_WORDS.has(lastWord);
+  return /\p{L}[-\u00ad]$|[,、，]$/u.test(text.slice(-2)) || endsInDanglingWord(text);
 }
 
 /** The longest line of a poem, an address or a list is full only by chance. */
@@ -52,7 +57,7 @@ function continuesBelow(block: Block, next: Line, type: Typography): boolean {
   const step = (next.depth - last.depth) / last.size;
   const spacing = step / type.leadingOf(last);
   const isClose = spacing < 1.25 && overlap(last, next);
-  const isLowercase = STARTS_LOWERCASE.test(next.text);
+  const isLowercase = startsLowercase(next.text);
   const full = isFull(last, next);
 
   if (isListItem(next)) {
@@ -82,7 +87,7 @@ function resumes(block: Block, next: Line): boolean {
   if (endsSentence(last) || isListItem(next) || next.page > last.page + 2) return false;
   if (!isSameType(last, next)) return false;
   const isText = widthOf(next) >= MIN_COLUMN_WIDTH || /[.!?:。．！？」]/.test(next.text);
-  if (STARTS_LOWERCASE.test(next.text) && isText && dangles(last)) return true;
+  if (startsLowercase(next.text) && isText && dangles(last)) return true;
   return isText && isFull(last, next) && isProse(block, next);
 }
 
@@ -94,8 +99,8 @@ function continues(block: Block, next: Line, type: Typography): boolean {
   const step = next.page === last.page ? (next.depth - last.depth) / last.size : -Infinity;
   if (step >= 0.5 && continuesBelow(block, next, type)) return true;
   // A wide gap in a justified line looks like the edge of a cell.
-  if (Math.abs(step) < 0.5) return STARTS_LOWERCASE.test(next.text) && !isListItem(next);
-  const mayResume = step < 0 ? !CAPTION.test(next.text) : STARTS_LOWERCASE.test(next.text);
+  if (Math.abs(step) < 0.5) return startsLowercase(next.text) && !isListItem(next);
+  const mayResume = step < 0 ? !CAPTION.test(next.text) : startsLowercase(next.text);
   return mayResume && resumes(block, next);
 }
 
@@ -110,8 +115,7 @@ function isAside({ first, last }: Block, text: Line): boolean {
 function blockFor(next: Line, blocks: Block[], type: Typography): Block | undefined {
   if (!isSameSize(next, { size: type.bodySize })) return undefined;
   // A small letter shows that a sentence goes on, whatever came between.
-  const isSure =
-    STARTS_LOWERCASE.test(next.text) && !hasJapanese(next.text) && PROSE.test(next.text);
+  const isSure = startsLowercase(next.text) && !hasJapanese(next.text) && PROSE.test(next.text);
   for (const block of blocks.slice(-MAX_INTERRUPTIONS).reverse()) {
     if (isAside(block, next)) continue;
     const isText = block.lines.length > 1 || widthOf(block.last) > 2 * MIN_COLUMN_WIDTH;
@@ -122,12 +126,16 @@ function blockFor(next: Line, blocks: Block[], type: Typography): Block | undefi
 }
 
 /** Joins wrapped lines, also from column to column and from page to page. */
-export function paragraphsOfLines(lines: Line[]): Paragraph[] {
+export async function paragraphsOfLines(
+  lines: Line[],
+  pause: () => Promise<void>,
+): Promise<Paragraph[]> {
   const type = measureType(lines);
-  const measured = measureColumns(lines);
   const blocks: Block[] = [];
   let current: Block | undefined;
-  for (const line of measured) {
+  for (const [index, unmeasured] of lines.entries()) {
+    if (index % LINES_BETWEEN_PAUSES === 0) await pause();
+    const line = inColumn(unmeasured, index, lines);
     if (!current || !continues(current, line, type)) current = blockFor(line, blocks, type);
     if (!current) {
       current = { lines: [], first: line, last: line };
@@ -137,5 +145,6 @@ export function paragraphsOfLines(lines: Line[]): Paragraph[] {
     current.last = line;
   }
   const joiner = new LineJoiner(lines.map(({ text }) => text));
+  await pause();
   return blocks.map((block) => ({ text: joiner.join(block.lines.map(({ text }) => text)) }));
 }

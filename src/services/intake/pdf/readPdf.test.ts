@@ -59,7 +59,7 @@ test.each([
   ["a broken download", damagedPdf(), /damaged/],
   ["an empty file", new Uint8Array(), /damaged/],
   ["a garbled text layer", garbledPdf(), /garbled/],
-  ["over 100 MB", new Uint8Array(100 * 1024 * 1024 + 1), /100 MB/],
+  ["over 2,000 pages", textPdf(numbered(2001, () => ["Ebb."])), /2,000/],
 ])("%s has its own message", async (_, bytes, message) => {
   const error = await readPdf(bytes).catch((thrown) => thrown);
   expect(error).toBeInstanceOf(UserError);

@@ -1,19 +1,18 @@
 import type { PDFDocumentProxy } from "unpdf/pdfjs";
 
 import { UserError } from "@/src/data/userError";
-import { refuseIfTooLarge } from "@/src/services/intake/rawDocument";
+import { throwIfCancelled } from "@/src/services/intake/cancellation";
+import { isGarbled } from "@/src/services/intake/pdf/characters";
+import type { Line } from "@/src/services/intake/pdf/line";
+import { withoutMargins } from "@/src/services/intake/pdf/margins";
+import { openDocument } from "@/src/services/intake/pdf/openDocument";
+import { linesOf } from "@/src/services/intake/pdf/pageLines";
+import { paragraphsOfLines } from "@/src/services/intake/pdf/paragraphs";
+import { runsOf, type TextItem } from "@/src/services/intake/pdf/runs";
+import { ScanError } from "@/src/services/intake/pdf/scanError";
 import { isSpeakable } from "@/src/text/characters";
 import { MAX_CHARS, tooLongError } from "@/src/text/limits";
 import type { Paragraph } from "@/src/text/paragraph";
-
-import { isGarbled } from "./characters";
-import type { Line } from "./line";
-import { withoutMargins } from "./margins";
-import { openDocument } from "./openDocument";
-import { linesOf } from "./pageLines";
-import { paragraphsOfLines } from "./paragraphs";
-import { runsOf, type TextItem } from "./runs";
-import { ScanError } from "./scanError";
 
 export interface PdfOptions {
   /** An abort rejects at the next pause, which is a few milliseconds away. */
@@ -30,6 +29,8 @@ export interface PdfText {
 const SLICE_MS = 30;
 /** Heads and page numbers are still to go, so reading stops a little past the limit. */
 const MAX_UNTRIMMED_CHARS = 1.2 * MAX_CHARS;
+/** pdf.js may walk the whole list of pages to find each one. */
+const MAX_PAGES = 2000;
 
 /** pdf.js never leaves the thread by itself. Awaiting the result does, once a slice is used up. */
 function pacer(signal?: AbortSignal): () => Promise<void> {
@@ -39,7 +40,7 @@ function pacer(signal?: AbortSignal): () => Promise<void> {
       await new Promise((resolve) => setTimeout(resolve));
       sliceStart = Date.now();
     }
-    if (signal?.aborted) throw new UserError("The import was cancelled.");
+    throwIfCancelled(signal);
   };
 }
 
@@ -88,6 +89,8 @@ async function titleOf(pdf: PDFDocumentProxy, opening: Line[]): Promise<string |
 }
 
 async function readText(pdf: PDFDocumentProxy, options: PdfOptions): Promise<PdfText> {
+  if (pdf.numPages > MAX_PAGES)
+    throw new UserError("This PDF has too many pages. The limit is 2,000.");
   const pause = pacer(options.signal);
   const pages: Line[][] = [];
   let chars = 0;
@@ -111,16 +114,14 @@ async function readText(pdf: PDFDocumentProxy, options: PdfOptions): Promise<Pdf
 
   const lines = withoutMargins(pages);
   if (!lines.some(({ text }) => isSpeakable(text))) throw new ScanError();
-  await pause();
   return {
     title: await titleOf(pdf, pages.slice(0, 2).flat()),
-    paragraphs: paragraphsOfLines(lines),
+    paragraphs: await paragraphsOfLines(lines, pause),
   };
 }
 
 /** Reads the text layer page by page. Rejects only with a UserError. */
 export async function readPdf(bytes: Uint8Array, options: PdfOptions = {}): Promise<PdfText> {
-  refuseIfTooLarge("pdf", bytes.length);
   const task = openDocument(bytes);
   try {
     return await readText(await task.promise, options);

@@ -1,6 +1,5 @@
+import { mendGlyphs } from "@/src/services/intake/pdf/characters";
 import { hasJapanese } from "@/src/text/language";
-
-import { mendGlyphs } from "./characters";
 
 /** A piece of text as pdf.js finds it. */
 export interface TextItem {

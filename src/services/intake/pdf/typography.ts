@@ -1,4 +1,4 @@
-import { isSameSize, type Line } from "./line";
+import { isSameSize, type Line } from "@/src/services/intake/pdf/line";
 
 /** How a document is set. */
 export interface Typography {
