@@ -28,6 +28,8 @@ export class Listener {
   /** False for good once a callback was lost or late, or a watchdog may have fired. */
   engineReliable = true;
 
+  /** The sentence that was tapped, until something has moved on from it. */
+  tapped: string | null = null;
   /** The sentence that was last heard to its end, unless the place has been moved since. */
   lastHeard: string | null = null;
   /** Items that were ever heard to their end, and those that the queue then left by itself. */
@@ -53,12 +55,13 @@ export class Listener {
   }
 
   moves() {
-    Object.assign(this, { moving: true, owedNotice: false, lastHeard: null });
+    Object.assign(this, { moving: true, owedNotice: false, lastHeard: null, tapped: null });
   }
 
   /** Something happens that the player may take for a failed sentence. */
   meetsTrouble() {
     this.troubles += 1;
+    this.tapped = null;
     this.engineReliable = false;
   }
 
@@ -66,6 +69,7 @@ export class Listener {
     const text = phone.engine.speaking?.text;
     phone.engine.finish({ reported });
     this.engineReliable &&= reported;
+    this.tapped = null;
     if (!text?.startsWith("Item")) return;
     this.heardAndNotPassed.add(text);
     // A hasty command has already let go of it, and slow storage may not have given the next yet.

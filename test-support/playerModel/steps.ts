@@ -26,6 +26,20 @@ function step(name, choices, run: (listener: Listener, ...chosen) => unknown) {
   }));
 }
 
+const playItem = (ids) =>
+  step("playItem", [ids], (listener, id) => {
+    listener.wants("wanted");
+    listener.moves();
+    player.playItem(id);
+  });
+
+const remove = (ids) =>
+  step("delete", [ids], (listener, id) => {
+    listener.moves();
+    listener.deleted.add(id);
+    return deleteItem(id);
+  });
+
 const command = fc.oneof(
   step("play", [], (listener) => {
     listener.wants("wanted");
@@ -39,16 +53,14 @@ const command = fc.oneof(
     listener.wants("unwanted");
     player.previewVoice({ ...VOICES.plainJa, language: "ja" });
   }),
-  step("playItem", [anId], (listener, id) => {
-    listener.wants("wanted");
-    listener.moves();
-    player.playItem(id);
-  }),
+  playItem(anId),
   step("tap", [anId, fc.nat(8)], (listener, id, index) => {
     if (listener.deleted.has(id)) return;
     listener.wants("wanted");
     listener.moves();
-    player.playFrom(places[id][index % LENGTHS[id]]);
+    const place = places[id][index % LENGTHS[id]];
+    listener.tapped = place.sentence.text;
+    player.playFrom(place);
   }),
   step("nextItem", [], (listener) => {
     listener.moves();
@@ -66,11 +78,7 @@ const command = fc.oneof(
 );
 
 const edit = fc.oneof(
-  step("delete", [anId], (listener, id) => {
-    listener.moves();
-    listener.deleted.add(id);
-    return deleteItem(id);
-  }),
+  remove(anId),
   step("undo", [], ({ deleted, answerStorage }) => {
     if (!answerStorage && deleted.delete([...deleted].at(-1))) return undo();
   }),
@@ -80,6 +88,21 @@ const edit = fc.oneof(
   }),
   step("reorder", [anId, anId], (_, id, after) => moveItem(id, after)),
 );
+
+const call = step("call", [fc.boolean()], (listener, trackFirst) => {
+  if (listener.inCall || !session.holdsAudio) return;
+  if (listener.sound === "wanted") listener.wants("held");
+  listener.inCall = true;
+  phone.beginCall({ trackFirst });
+});
+
+const hangUp = step("hangUp", [fc.constantFrom(true, true, false)], (listener, resume) => {
+  const isTold = listener.inCall && (ios || session.holdsAudio);
+  if (isTold && !resume) listener.wants("unwanted");
+  if (isTold && listener.sound === "held") listener.wants("wanted");
+  listener.inCall = false;
+  phone.endCall({ resume });
+});
 
 const systemEvent = fc.oneof(
   step("remote", [fc.constantFrom("play", "play", "pause", "stop")], (listener, button) => {
@@ -105,19 +128,8 @@ const systemEvent = fc.oneof(
     listener.inCall = false;
     phone.playOtherApp();
   }),
-  step("call", [fc.boolean()], (listener, trackFirst) => {
-    if (listener.inCall || !session.holdsAudio) return;
-    if (listener.sound === "wanted") listener.wants("held");
-    listener.inCall = true;
-    phone.beginCall({ trackFirst });
-  }),
-  step("hangUp", [fc.constantFrom(true, true, false)], (listener, resume) => {
-    const isTold = listener.inCall && (ios || session.holdsAudio);
-    if (isTold && !resume) listener.wants("unwanted");
-    if (isTold && listener.sound === "held") listener.wants("wanted");
-    listener.inCall = false;
-    phone.endCall({ resume });
-  }),
+  call,
+  hangUp,
   step("nextTimer", [], fireNextTimer),
 );
 
@@ -125,6 +137,14 @@ const fail = step("fail", [], (listener) => {
   listener.meetsTrouble();
   engine.fail();
 });
+
+const slowStorage = step(
+  "slowStorage",
+  [],
+  (listener) => (listener.answerStorage ??= holdStatements()),
+);
+
+const storageAnswers = step("storageAnswers", [], answerStorage);
 
 const quirk = fc.oneof(
   step("finishUntold", [], (listener) => listener.hearsOut({ reported: false })),
@@ -141,8 +161,8 @@ const quirk = fc.oneof(
     engine.events.hold();
   }),
   step("callbacksArrive", [], deliverCallbacks),
-  step("slowStorage", [], (listener) => (listener.answerStorage ??= holdStatements())),
-  step("storageAnswers", [], answerStorage),
+  slowStorage,
+  storageAnswers,
 );
 
 export function deliverCallbacks(listener: Listener) {
@@ -161,27 +181,35 @@ export function fireNextTimer(listener: Listener) {
   jest.advanceTimersToNextTimer();
 }
 
-const weighted = (weight, arbitrary) => ({ weight, arbitrary });
-const marked = (arbitrary, mark) => arbitrary.map((chosen) => ({ ...chosen, [mark]: true }));
+const finish = step("finish", [], (listener) => listener.hearsOut());
 
-/** A hasty step is followed by the next at once. One from the system comes after a quiet moment. */
+/** The next step follows at once. */
+const hasty = (steps) => steps.map((chosen) => ({ ...chosen, hasty: true }));
+/** It comes after a quiet moment. */
+const fromSystem = (steps) => steps.map((chosen) => ({ ...chosen, fromSystem: true }));
+
+const WEIGHTED_STEPS = [
+  [12, finish],
+  [10, command],
+  [2, hasty(command)],
+  [3, edit],
+  [8, fromSystem(systemEvent)],
+  [8, quirk],
+  [1, fail],
+  // Runs that chance alone would seldom make.
+  [1, fc.tuple(fail, fail)],
+  [1, fc.tuple(fromSystem(call), fromSystem(hangUp))],
+  [3, fc.tuple(slowStorage, command, fc.oneof(command, edit), storageAnswers)],
+  [
+    1,
+    anId
+      .map(fc.constant)
+      .chain((id) => fc.tuple(slowStorage, playItem(id), remove(id), storageAnswers)),
+  ],
+] as const;
+
+const anyStep = fc.oneof(...WEIGHTED_STEPS.map(([weight, arbitrary]) => ({ weight, arbitrary })));
+
 export const sequences = fc
-  .array(
-    fc.oneof(
-      weighted(
-        6,
-        step("finish", [], (listener) => listener.hearsOut()),
-      ),
-      weighted(5, command),
-      weighted(1, marked(command, "hasty")),
-      weighted(1, edit),
-      weighted(4, marked(systemEvent, "fromSystem")),
-      weighted(4, quirk),
-      weighted(
-        1,
-        fail.chain((once) => fc.constantFrom([once], [once, once])),
-      ),
-    ),
-    { maxLength: 40, size: "max" },
-  )
+  .array(anyStep, { maxLength: 40, size: "max" })
   .map((steps) => steps.flat());

@@ -185,6 +185,15 @@ describe("the queue", () => {
     expect(speaking()).toBe(line("B", 0));
   });
 
+  test("an item that is deleted while it loads is never spoken", async () => {
+    await addItem("A", 3);
+    await addItem("B", 1);
+    const answer = holdStatements();
+    await does(() => player.playItem("A"));
+    await does(() => [deleteItem("A"), answer()]);
+    expect(heard()).toEqual([line("B", 0)]);
+  });
+
   test("when the playing item is erased with the read ones, the queue does not wrap", async () => {
     for (const id of ["A", "B", "C"]) await addItem(id, 3);
     await setReadState("B", "read");

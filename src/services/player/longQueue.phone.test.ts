@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { setFlagsFromString } from "node:v8";
 import { runInNewContext } from "node:vm";
 
@@ -35,9 +36,10 @@ test("an eight-hour queue speaks every sentence once, with listeners and memory 
 
   const footprints = [];
   for (const id of ids) {
-    footprints.push(footprint());
+    // The first hours warm the engine's own caches.
+    if (id === ids[4] || id === ids.at(-1)) footprints.push(footprint());
     for (const index of range(SENTENCES)) {
-      expect([speaking(), phone.lockScreen().playing]).toEqual([line(id, index), true]);
+      assert.deepEqual([speaking(), phone.lockScreen().playing], [line(id, index), true]);
       jest.advanceTimersByTime(2000);
       phone.playTrackFor(2);
       await hear();
@@ -45,8 +47,7 @@ test("an eight-hour queue speaks every sentence once, with listeners and memory 
   }
 
   expect([speaking(), notices()]).toEqual([null, ["All caught up"]]);
-  // The first hours warm the engine's own caches.
-  const [early, late] = [footprints[4], footprints.at(-1)];
+  const [early, late] = footprints;
   expect([late.listeners, late.timers]).toEqual([early.listeners, early.timers]);
   // Keeping even one small object for each sentence would take more.
   expect(late.bytes - early.bytes).toBeLessThan(11 * SENTENCES * 100);

@@ -162,7 +162,7 @@ export class Player {
 
   private hush(): void {
     const sentence = this.speaker.silence();
-    if (sentence && this.place) this.setPlace({ track: this.place.track, sentence });
+    if (sentence) this.reach(sentence);
   }
 
   private seek(seek: Seek, shown: Place | null = this.place): void {
@@ -190,11 +190,17 @@ export class Player {
     if (!destination && !this.moves.busy) this.stop();
   }
 
+  private reach(sentence: Sentence): void {
+    const { place } = this;
+    if (place && place.sentence.index !== sentence.index) this.setPlace({ ...place, sentence });
+  }
+
   private setPlace(place: Place | null): void {
     const previous = this.place;
+    // Saved even if it is the same, since finishing the item may have dropped it from storage.
+    this.bookmark.move(previous, place);
     if (isSamePlace(previous, place)) return;
     const keepsTrack = previous && place && isSameTrack(previous.track, place.track);
-    this.bookmark.move(previous, place);
     this.publish({ place: keepsTrack ? { ...place, track: previous.track } : place });
   }
 
@@ -209,9 +215,8 @@ export class Player {
   }
 
   private onSentence(sentence: Sentence): void {
-    if (!this.place) return;
-    this.setPlace({ track: this.place.track, sentence });
-    this.upNext.prepareNearEnd(this.place);
+    this.reach(sentence);
+    if (this.place) this.upNext.prepareNearEnd(this.place);
   }
 
   private onEnd(finished: boolean): void {

@@ -131,6 +131,16 @@ test("a tap overrules a skip that is still being looked up", async () => {
   expect(heard()).toEqual(lines("A", 0, 30));
 });
 
+test("a tap on the last sentence just as it ends is saved", async () => {
+  await addItem("A", 2);
+  await tap("A", 1);
+  const { place } = player.store.getState();
+  const answer = holdStatements();
+  await hear();
+  await does(() => [player.playFrom(place), answer()]);
+  expect([speaking(), await savedIndex("A")]).toEqual([line("A", 1), 1]);
+});
+
 test("skipping in another item moves its saved place and leaves playback alone", async () => {
   await addItem("A", 60);
   await addItem("B", 60);
