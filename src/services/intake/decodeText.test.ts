@@ -43,6 +43,11 @@ test.each([
   expect(decodeText(bytesOf(english, hex(word), " is far."))).toBe(`${english}東京 is far.`);
 });
 
+test.each(["\0", "\x1a", "\b"])("a stray %j leaves English as it is", (stray) => {
+  const text = `${"The boats leave at eight. ".repeat(5)}Go.${stray}`;
+  expect(decodeText(bytesOf(text))).toBe(text);
+});
+
 test("one damaged byte spoils one character", () => {
   const text = JAPANESE.repeat(10);
   expect(decodeText(bytesOf(text, hex("ff"), text))).toBe(`${text}\ufffd${text}`);

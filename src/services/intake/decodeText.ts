@@ -23,7 +23,9 @@ const ENCODINGS: Record<string, string> = {
 
 /** Words of plain ASCII read the same in every encoding, and would outvote a few Japanese ones. */
 const PLAIN_WORDS = /(?<![^\t-\r ])[\t-\r -~]*(?![^\t-\r ])/g;
-const SAMPLE_BYTES = 16_384;
+/** Enough that a stray control character stays too rare to make the text look binary. */
+const MAX_BLANK = 200;
+const SAMPLE_BYTES = 32_768;
 
 /** Decodes by the byte order mark, else by `charset`, else by what the bytes look like. */
 export function decodeText(bytes: Uint8Array, charset = ""): string {
@@ -41,16 +43,22 @@ export function decodePage(bytes: Uint8Array, charset?: string): string {
   );
 }
 
+/** The start of the text, with its plain words blanked out. */
+function sampleOf(bytes: Uint8Array): Uint8Array {
+  const telling = latin1toString(bytes)
+    .replace(PLAIN_WORDS, ({ length }) => " ".repeat(Math.min(length, MAX_BLANK)))
+    .slice(0, SAMPLE_BYTES);
+  // An empty sample is UTF-8, which the detector says without unpacking its models. The line feeds
+  // keep a text that opens with "BMW’s" from passing for a picture.
+  return latin1fromString(telling.trim() && `\n\n${telling}`);
+}
+
 function detectEncoding(bytes: Uint8Array): string {
   // jschardet tries its candidates on the global decoder, and Expo's knows only UTF-8.
   globalThis.TextDecoder = TextDecoder;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- a megabyte, loaded if needed
   const { chardet } = require("jschardet") as typeof import("jschardet");
-  const telling = latin1toString(bytes).replace(PLAIN_WORDS, "").slice(0, SAMPLE_BYTES);
-  // Without the line feeds, a text that opens with "BMW’s" passes for a picture. An empty sample
-  // is UTF-8, which the detector says without unpacking its models.
-  const sample = latin1fromString(telling && `\n\n${telling}`);
-  const { encoding } = chardet.detect(sample, {
+  const { encoding } = chardet.detect(sampleOf(bytes), {
     includeEncodings: Object.keys(ENCODINGS),
     noMatchEncoding: "utf-8",
     compatNames: false,
