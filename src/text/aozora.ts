@@ -9,20 +9,12 @@ const EDITORS_NOTE = /(※?)［＃(?:[^［］]|［[^［］]{0,200}］){0,400}］
 /** After a bar, ruby covers all that follows it, and its reading may be anything. */
 const BARRED_RUBY = "[｜|](?!\\s)([^｜|《》]{1,50})(?<!\\s)《([^《》]{1,100})》";
 const KANJI = "[\\u3400-\\u9fff\\uf900-\\ufaff々〆〇ヶ〓]|[\\ud840-\\ud87f][\\udc00-\\udfff]";
-/** Else it covers one run of kanji or Latin letters, and must be kana: 絵画《睡蓮》 is a title. */
-const PLAIN_RUBY = `《(?<=((?:${KANJI}){1,20}|[A-Za-z\\dＡ-Ｚａ-ｚ０-９]{1,30})《)([ぁ-ヿ ／″＼]{1,50})》`;
+/** After a kind of work, anything but that word's own reading is a title: 絵画《ひまわり》. */
+const TITLE =
+  "(?<=(?:絵画|映画|作品|歌劇|彫刻|代表作)《)(?!(?:かいが|えいが|さくひん|かげき|ちょうこく|だいひょうさく)》)";
+/** Else ruby covers one run of kanji or Latin letters, and must be kana: 絵画《睡蓮》 is a title. */
+const PLAIN_RUBY = `《(?!${TITLE})(?<=((?:${KANJI}){1,20}|[A-Za-z\\dＡ-Ｚａ-ｚ０-９]{1,30})《)([ぁ-ヿ ／″＼]{1,50})》`;
 const RUBY = new RegExp(`${BARRED_RUBY}|${PLAIN_RUBY}`, "g");
-/** After a kind of work, anything but its own reading is the work's title: 絵画《ひまわり》. */
-const KINDS_OF_WORK = new Map(
-  Object.entries({
-    絵画: "かいが",
-    映画: "えいが",
-    作品: "さくひん",
-    歌劇: "かげき",
-    彫刻: "ちょうこく",
-    代表作: "だいひょうさく",
-  }),
-);
 const BETWEEN_SENTENCES = /(?<=。)(?=[ぁ-ヿ一-鿿]|$)/;
 
 /** Aozora Bunko's files begin with a block that explains their notation. */
@@ -42,23 +34,24 @@ export function* readRuby(marked: string): Iterable<Paragraph> {
   let text = "";
   let readings: Reading[] = [];
   let position = 0;
-  for (
-    let match = rubyAfter(marked, 0);
-    match !== null;
-    match = rubyAfter(marked, match.index + match[0].length)
-  ) {
-    const { 1: barred = "", 2: barredReading, 3: base = "", 4: kana = "", index } = match;
-    if ((KINDS_OF_WORK.get(base) ?? kana) !== kana) continue;
-    let plain = marked.slice(position, index - base.length);
-    position = index + match[0].length;
-    const breakAt = text.length > LONG_PARAGRAPH_CHARS ? paragraphBreakIn(plain, text.length) : -1;
-    if (breakAt >= 0) {
-      yield { text: (text + plain.slice(0, breakAt)).trimEnd(), readings };
-      [text, readings, plain] = ["", [], plain.slice(breakAt)];
+  for (let match = rubyAfter(marked, 0); match !== null; match = rubyAfter(marked, position)) {
+    const { 1: barred = "", 3: base = "", index } = match;
+    if (text.length > LONG_PARAGRAPH_CHARS) {
+      const plain = marked.slice(position, index - base.length);
+      const breakAt = paragraphBreakIn(plain, text.length);
+      if (breakAt >= 0) {
+        yield { text: (text + plain.slice(0, breakAt)).trimEnd(), readings };
+        [text, readings, position] = ["", [], position + breakAt];
+      }
     }
-    const start = text.length + plain.length;
-    text += plain + barred + base;
-    readings.push({ start, end: text.length, spoken: barredReading ?? kana });
+    text += marked.slice(position, index) + barred;
+    position = index + match[0].length;
+    const end = text.length;
+    readings.push({
+      start: end - (barred || base).length,
+      end,
+      spoken: match[2] ?? match[4] ?? "",
+    });
   }
   yield { text: text + marked.slice(position), readings };
 }

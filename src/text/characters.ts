@@ -1,5 +1,5 @@
 /** For character classes: the marks that can end a sentence, and what may close after them. */
-export const MARKS = ".!?。｡．！？";
+export const MARKS = ".!?。｡．！？‼⁉";
 export const CLOSERS = `"'”’»)\\]」｣』）］】〕〉》〟*_`;
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;

@@ -8,7 +8,7 @@ const PARTICLE =
   /^(?:[がはにでもへや](?![ぁ-ん、])|[がは]、|の(?!んび|ど|ち)|など|なんて|です|だ(?:と|った|。)|みたい|らしい)/;
 
 export function endsJapaneseSentence({ before, marks, closers, after }: Stop): boolean {
-  if (!/[。｡！？!?]|^[．.]$/.test(marks)) return false;
+  if (!/[。｡！？!?‼⁉]|^[．.]$/.test(marks)) return false;
   // ３．５, Ｕ．Ｓ．, Yahoo!ニュース
   if (marks === "．" && /[\w０-９Ａ-Ｚａ-ｚ]/.test(before.slice(-1))) return false;
   if (marks === "!" && /[a-z]/.test(before.slice(-1)) && closers === "") return false;

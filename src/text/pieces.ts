@@ -60,16 +60,19 @@ function firstSentence(
   const masked = hasNotes ? maskNotes(view, start, readings) : view;
   const natural = sentenceEnd(masked);
   const end = start + (natural <= MAX_SENTENCE_CHARS ? natural : forcedEnd(masked));
-  const uncut = readings.length === 0 ? end : outsideReadings(start, end, readings);
-  return view.slice(0, uncut - start).trimEnd();
+  return view.slice(0, outsideReadings(start, end, readings) - start).trimEnd();
 }
 
 /** Moves an end that falls within a reading: past it if that fits, else before it. */
 function outsideReadings(start: number, end: number, readings: readonly Reading[]): number {
-  const cut = readings.find((reading) => reading.end > end);
-  if (cut === undefined || cut.start >= end) return end;
-  if (cut.end - start <= MAX_SENTENCE_CHARS) return cut.end;
-  return cut.start > start ? cut.start : end;
+  for (let i = 0; i < readings.length; i++) {
+    const reading = readings[i] as Reading;
+    if (reading.start >= end) break;
+    if (reading.end <= end) continue;
+    if (reading.end - start <= MAX_SENTENCE_CHARS) return reading.end;
+    return reading.start > start ? reading.start : end;
+  }
+  return end;
 }
 
 function forcedEnd(view: string): number {

@@ -49,16 +49,16 @@ export class Readings {
 
   /** Those that overlap a stretch of the paragraph. `start` must never move back. */
   within(start: number, end: number): readonly Reading[] {
-    const { taken } = this;
+    const { taken, own: allOwn } = this;
     while (taken.length > 0 && (taken[0] as Reading).end <= start) taken.shift();
     for (;;) {
-      const { found } = this;
-      const own = this.ownTaken < this.own.length ? this.own[this.ownTaken] : undefined;
+      const { found, ownTaken } = this;
+      const own = ownTaken < allOwn.length ? allOwn[ownTaken] : undefined;
       // Where two overlap, the paragraph's own one wins.
       const next = found === null || (own !== undefined && own.start < found.end) ? own : found;
       if (next === undefined || next.start >= end) return taken;
       taken.push(next);
-      this.hasNotes ||= next.spoken === "";
+      if (next.spoken === "") this.hasNotes = true;
       if (next === own) this.ownTaken++;
       if (found !== null && found.start < next.end) {
         this.found = findReading(this.text, Math.max(found.end, next.end));

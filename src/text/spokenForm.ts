@@ -21,7 +21,7 @@ export function spokenForm(
   readings: readonly Reading[],
   mayHaveMarkup: boolean,
 ): string {
-  let said = readings.length === 0 ? text : applyReadings(text, start, readings).trim();
+  let said = applyReadings(text, start, readings);
   if (mayHaveMarkup) said = said.split(RULE).join(" ").replace(EMPHASIS, "").trim();
   if (isKanaOrKanjiAt(said, 0) || STARTS_WITH_WORD.test(said)) return said;
   said = said.replace(BULLET, "").trim();
@@ -29,15 +29,16 @@ export function spokenForm(
 }
 
 function applyReadings(text: string, start: number, readings: readonly Reading[]): string {
+  const end = start + text.length;
   let said = "";
   let position = 0;
   for (let i = 0; i < readings.length; i++) {
     const reading = readings[i] as Reading;
-    if (reading.start >= start + text.length) break;
+    const from = reading.start;
+    if (from >= end) break;
     // One that began in an earlier sentence was said there.
-    if (reading.start >= start)
-      said += text.slice(position, reading.start - start) + reading.spoken;
+    if (from >= start) said += text.slice(position, from - start) + reading.spoken;
     position = reading.end - start;
   }
-  return said + text.slice(position);
+  return position === 0 ? text : (said + text.slice(position)).trim();
 }

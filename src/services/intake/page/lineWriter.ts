@@ -17,6 +17,7 @@ export interface Setting {
   isFurniture: boolean;
 }
 
+const MAX_ITEM_CHARS = 15;
 const UNTIDY_SPACE = /[^\S ]\s*| \s+/g;
 
 /** Gathers pieces of text into lines, with white space collapsed as a browser shows it. */
@@ -65,7 +66,12 @@ export class LineWriter {
   }
 
   private wasOnlyWrapped(nextWords: string): boolean {
-    return this.breaks === 1 && (startsLowercase(nextWords) || endsInDanglingWord(this.lastWords));
+    if (this.breaks > 1) return false;
+    // Small letters go on from a phrase. After a word or two, they start the next of a list.
+    return (
+      endsInDanglingWord(this.lastWords) ||
+      (this.text.length > MAX_ITEM_CHARS && startsLowercase(nextWords))
+    );
   }
 
   private endLine(): void {

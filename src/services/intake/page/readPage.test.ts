@@ -33,6 +33,10 @@ describe("paragraphs", () => {
       ["You will need these:", "A net", "A rope"],
     ],
     ['<ul><li><a href="/n">A net</a><li>A rope</ul>', ["A net", "A rope"]],
+    [
+      "<p>nets<br>spare ropes<br>The crew slept well<br>that night.</p>",
+      ["nets", "spare ropes", "The crew slept well that night."],
+    ],
     ["<pre>npm install\nnpm test</pre>", ["npm install", "npm test"]],
     ["<p>港へ\n  行く。</p>", ["港へ行く。"]],
     [
