@@ -18,7 +18,18 @@ test.each([
   ["UTF-16 with no mark", utf16(ENGLISH), ENGLISH],
   ["Shift_JIS", SHIFT_JIS, JAPANESE],
   ["EUC-JP", hex("baa3c6fca4cfc0b2a4eca4c7a4b9a1a3"), "今日は晴れです。"],
+  [
+    "Shift_JIS in kana alone",
+    hex("82a082e882aa82c682a482b282b482a282dc82b78142"),
+    "ありがとうございます。",
+  ],
+  ["EUC-JP in kana alone", hex("a5aba5eca1bca4c8a5b5a5e9a5c0a1a3"), "カレーとサラダ。"],
   ["Windows-1252", WINDOWS_1252, ENGLISH],
+  [
+    "Windows-1252 full of apostrophes",
+    Buffer.from("It\x92s so. ".repeat(30), "latin1"),
+    "It’s so. ".repeat(30),
+  ],
   ["an empty file", "", ""],
 ])("%s is recognised", (_, bytes, text) => {
   expect(decodeText(bytesOf(bytes))).toBe(text);
