@@ -25,10 +25,6 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("@/node_modules/expo-network/build/ExpoNetwork", () => ({
-  __esModule: true,
-  default: jest.requireActual("@/test-support/network").networkModule,
-}));
 jest.mock("react-native-screens", () => ({
   ...jest.requireActual("react-native-screens"),
   enableScreens: () => {},

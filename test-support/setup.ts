@@ -16,3 +16,8 @@ jest.mock("@exodus/bytes/encoding.js", () => {
   globalThis.Buffer = Buffer;
   return encoding;
 });
+
+jest.mock("@/node_modules/expo-network/build/ExpoNetwork", () => ({
+  __esModule: true,
+  default: jest.requireActual("@/test-support/network").networkModule,
+}));

@@ -9,7 +9,7 @@ import { getBacklogEntry, nextUnreadId } from "@/src/storage/backlog";
 async function entryToOffer(lastId: string | undefined): Promise<BacklogEntry | null> {
   const last = lastId === undefined ? null : await getBacklogEntry(lastId);
   if (last?.item.readState === "unread") return last;
-  const headId = await nextUnreadId(null, Number.MIN_SAFE_INTEGER);
+  const headId = await nextUnreadId(null);
   return headId === null ? null : getBacklogEntry(headId);
 }
 

@@ -37,7 +37,7 @@ export function useNoticeExpiry(): void {
 }
 
 function messageMs([shown, next]: Notice[]): number {
-  if (!shown || shown.message === next?.message) return 0;
+  if (!shown) return 0;
   return shown.message.length * READING_MS_PER_CHAR + (next ? HURRIED_MS : GLANCE_MS);
 }
 

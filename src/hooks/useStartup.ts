@@ -1,7 +1,11 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import { queryKeys } from "@/src/data/queryClient";
 import { startApp } from "@/src/services/startup";
 
 export function useStartup(): UseQueryResult<true> {
-  return useQuery({ queryKey: ["startup"], queryFn: () => startApp().then(() => true as const) });
+  return useQuery({
+    queryKey: queryKeys.startup,
+    queryFn: () => startApp().then(() => true as const),
+  });
 }

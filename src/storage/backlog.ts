@@ -62,7 +62,8 @@ export function countBacklog(): Promise<Record<BacklogFilter, number>> {
 /** Never wraps. Null is the top, and an item that has been erased stands at `lastKnownOrder`. */
 export function nextUnreadId(
   afterItemId: string | null,
-  lastKnownOrder = -Number.MAX_VALUE,
+  // No lower: the web binds a whole number as a 64-bit integer.
+  lastKnownOrder = Number.MIN_SAFE_INTEGER,
 ): Promise<string | null> {
   return read(async (db) => {
     const next = await db.first<{ id: string }>(

@@ -10,10 +10,8 @@ import { VoiceRow } from "@/src/components/voices/VoiceRow";
 import type { Language } from "@/src/data/model";
 import { useSettings } from "@/src/hooks/useSettings";
 import { useVoices } from "@/src/hooks/useVoices";
-import { chooseVoice, chosenVoiceId } from "@/src/services/speech/voiceChoice";
+import { chooseVoice, chosenVoiceId, LANGUAGE_NAMES } from "@/src/services/speech/voiceChoice";
 import { voiceHelp } from "@/src/services/speech/voiceHelp";
-
-const LANGUAGE_NAMES: Record<Language, string> = { ja: "Japanese", en: "English" };
 
 export function VoiceList({ languages }: { languages: Language[] }): ReactElement {
   const { data: voices } = useVoices();

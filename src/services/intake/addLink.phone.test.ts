@@ -10,11 +10,6 @@ import { storedText } from "@/test-support/storedText";
 import { addLink, retryItem, savePendingLink } from "./addLink";
 import { retryPendingLinks, watchPendingLinks } from "./pendingLinks";
 
-jest.mock("@/node_modules/expo-network/build/ExpoNetwork", () => ({
-  __esModule: true,
-  default: jest.requireActual("@/test-support/network").networkModule,
-}));
-
 const LINK = "https://example.com/notes";
 const PAGE = { body: articlePage() };
 const typed = (type, body) => ({ headers: { "Content-Type": type }, body });

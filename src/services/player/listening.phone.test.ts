@@ -30,11 +30,6 @@ import { NETWORK_VOICES, phone, VOICES } from "@/test-support/phone";
 import { player } from ".";
 import { messages } from "./messages";
 
-jest.mock("@/node_modules/expo-network/build/ExpoNetwork", () => ({
-  __esModule: true,
-  default: jest.requireActual("@/test-support/network").networkModule,
-}));
-
 // Timers stand still unless a test waits, so all the rest is shown to need none.
 jest.useFakeTimers();
 

@@ -1,6 +1,7 @@
 import * as Speech from "expo-speech";
 import pLimit from "p-limit";
 import pTimeout from "p-timeout";
+import { Platform } from "react-native";
 
 import type { Voice } from "@/src/data/model";
 import { offeredVoices } from "@/src/services/speech/offeredVoices";
@@ -9,8 +10,8 @@ import type { SpeechEngine } from "@/src/services/speech/speechEngine";
 import { withoutMarkup } from "@/src/services/speech/withoutMarkup";
 
 const STOP_LIMIT_MS = 1000;
-/** Generous: a cold engine takes seconds to list its voices. */
-const VOICES_LIMIT_MS = 10_000;
+/** A cold engine takes seconds to list its voices, but a browser that has none never answers. */
+const VOICES_LIMIT_MS = Platform.OS === "web" ? 4000 : 10_000;
 
 /** One line for all commands, so that a stop and a speak never overtake each other. */
 const inTurn = pLimit(1);

@@ -1,6 +1,6 @@
 import type { Language, Settings, Voice } from "@/src/data/model";
 
-const LANGUAGE_NAMES: Record<Language, string> = { ja: "Japanese", en: "English" };
+export const LANGUAGE_NAMES: Record<Language, string> = { ja: "Japanese", en: "English" };
 
 export function chosenVoiceId(settings: Settings, language: Language): string | null {
   return language === "ja" ? settings.voiceJa : settings.voiceEn;
