@@ -68,8 +68,7 @@ export interface Place {
   sentence: Sentence;
 }
 
-export const summaryStateSchema = z.enum(["none", "generating", "ready", "failed", "unsupported"]);
-export type SummaryState = z.infer<typeof summaryStateSchema>;
+export type SummaryState = "none" | "generating" | "ready" | "failed" | "unsupported";
 
 /** What a Backlog row shows. The ticks are those of the variant that would play. */
 export interface BacklogEntry {

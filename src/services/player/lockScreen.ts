@@ -28,7 +28,6 @@ export class LockScreen {
     const { item, extent } = place.track;
     const update = this.report(
       this.ports.session.show({
-        itemId: item.id,
         title: item.title,
         source: sourceLabel(item),
         elapsedSeconds: ticksToSeconds(place.sentence.tickStart, rate),

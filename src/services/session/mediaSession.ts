@@ -1,5 +1,4 @@
 export interface NowPlaying {
-  itemId: string;
   title: string;
   source: string;
   /** Both at the current speed. */

@@ -7,14 +7,13 @@ import { phone } from "@/test-support/phone";
 const { session, settle } = phone;
 const ios = Platform.OS === "ios";
 const TIDES = {
-  itemId: "tides",
   title: "Tides",
   source: "example.org",
   elapsedSeconds: 40,
   totalSeconds: 600,
   playing: true,
 };
-const MOON = { itemId: "moon", title: "Moon", elapsedSeconds: 0, totalSeconds: 90 };
+const MOON = { title: "Moon", elapsedSeconds: 0, totalSeconds: 90 };
 let events;
 
 async function show(changes = {}) {
